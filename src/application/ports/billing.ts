@@ -1,0 +1,9 @@
+export interface Product {
+  id: string;
+  /** Formatted by the store, in the buyer's currency. */
+  displayPrice: string;
+}
+
+export interface Billing {
+  getProduct(): Promise<Product>;
+}

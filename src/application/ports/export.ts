@@ -1,0 +1,3 @@
+export interface ExportPorts {
+  shareFile(uri: string, mimeType: string): Promise<void>;
+}

@@ -1,0 +1,11 @@
+import type { FileEntry } from "../../../domain/model/file";
+
+export interface FileRepository {
+  listByProject(projectId: string): Promise<FileEntry[]>;
+  listByFamilies(familyIds: readonly string[]): Promise<FileEntry[]>;
+  listByIds(fileIds: readonly string[]): Promise<FileEntry[]>;
+  /** Inserts each file, or replaces the one with its id. */
+  saveAll(files: readonly FileEntry[]): Promise<void>;
+  update(fileId: string, changes: Partial<FileEntry>): Promise<void>;
+  removeAll(fileIds: readonly string[]): Promise<void>;
+}

@@ -1,0 +1,7 @@
+import type { MemoryWeight } from "../../../domain/model/memory";
+
+export interface MemoryWeightRepository {
+  listAll(): Promise<MemoryWeight[]>;
+  saveAll(weights: readonly MemoryWeight[]): Promise<void>;
+  clear(): Promise<void>;
+}

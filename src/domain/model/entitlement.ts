@@ -1,0 +1,7 @@
+import type { Timestamp } from "./project";
+
+export interface Entitlement {
+  proOwned: boolean;
+  transactionId: string | null;
+  verifiedAt: Timestamp | null;
+}

@@ -1,0 +1,89 @@
+import type { Timestamp } from "./project";
+import type { ScoreReason } from "./scoreReason";
+
+/** What a scan reads about one file. */
+export interface ScannedFile {
+  id: string;
+  /** The original path, exactly as listed, with "/" separators. */
+  relativePath: string;
+  name: string;
+  sizeBytes: number;
+  /** Null when the storage provider reports no date. */
+  modifiedAt: Timestamp | null;
+  sha256: string;
+}
+
+export type FileLocation = "original" | "review" | "missing";
+
+/** "staged" covers both a planned move and a completed one. */
+export type FileRole = "keep" | "also-keep" | "staged";
+
+/** Why the default plan keeps a file that is not its family's keep. */
+export type RetentionReason =
+  | "differentDirectory"
+  | "differentNumber"
+  | "differentDate"
+  | "differentFormat"
+  | "reviewerCopy"
+  | "differentName"
+  | "signedCopy"
+  | "laterVersion"
+  | "cleanCopy"
+  | "newerEdit";
+
+/** The user's overrides for one file. They outrank every default. */
+export interface FileChoice {
+  role: FileRole | null;
+  /** Set by a move or split; the file joins this family after grouping. */
+  familyId: string | null;
+}
+
+/** The part of a FileEntry that outlives an analysis. */
+export interface TrackedFile extends ScannedFile {
+  projectId: string;
+  location: FileLocation;
+  /** The current path while `location` is "review"; otherwise null. */
+  reviewPath: string | null;
+  /** Null before the first analysis, and when no member is left to keep. */
+  familyId: string | null;
+  choice: FileChoice | null;
+}
+
+/** What an analysis concludes about one file. */
+export interface FileAssessment {
+  tokens: string[];
+  /** Canonical English markers, such as "final", whatever the name's language. */
+  markers: string[];
+  /** The first part of the version: 1 for "v1.10". */
+  versionNumber: number | null;
+  /** The whole version for display, such as "v1.10" or "rev B". */
+  versionLabel: string | null;
+  /** True when another member of the family has the same bytes. */
+  isDuplicate: boolean;
+  score: number;
+  reasons: ScoreReason[];
+  role: FileRole;
+  retentionReason: RetentionReason | null;
+  /** The kept file that makes staging safe. Null unless `role` is "staged". */
+  supersededByFileId: string | null;
+}
+
+export interface FileEntry extends TrackedFile, FileAssessment {}
+
+export type SkipReason =
+  | "hidden"
+  | "lockFile"
+  | "systemFile"
+  | "symlink"
+  | "package"
+  | "virtual"
+  | "unreadable"
+  | "tooDeep"
+  | "notDownloaded"
+  | "otherProjectReview";
+
+export interface SkippedFile {
+  relativePath: string;
+  isDirectory: boolean;
+  reason: SkipReason;
+}
