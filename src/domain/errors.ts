@@ -13,6 +13,13 @@ export type ErrorCode =
   | "nameTooLong"
   | "timeout"
   | "cancelled"
+  // Billing
+  | "storeUnreachable"
+  | "storeTimeout"
+  | "billingUnavailable"
+  | "productUnavailable"
+  | "purchaseRefused"
+  | "entitlementNotSaved"
   // Use cases
   | "projectNotFound"
   | "invalidProjectName"
