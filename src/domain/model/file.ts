@@ -31,11 +31,23 @@ export type RetentionReason =
   | "cleanCopy"
   | "newerEdit";
 
-/** The user's overrides for one file. They outrank every default. */
+/**
+ * The user's overrides for one file. They outrank every default. An edit gives
+ * a choice to every member of its family, so a member without one is new.
+ */
 export interface FileChoice {
+  /** Null leaves the role to the suggestion. */
   role: FileRole | null;
   /** Set by a move or split; the file joins this family after grouping. */
   familyId: string | null;
+  /** With `familyId`: the family that grouping puts the file in. */
+  suggestedFamilyId?: string;
+  /** The file's hash at the latest edit of its family. */
+  sha256?: string;
+  /** With the role "staged": the kept file that the choice was made for. */
+  keepFileId?: string;
+  /** The user declared the members with this flag versions of one document. */
+  isVersion?: boolean;
 }
 
 /** The part of a FileEntry that outlives an analysis. */
@@ -44,7 +56,10 @@ export interface TrackedFile extends ScannedFile {
   location: FileLocation;
   /** The current path while `location` is "review"; otherwise null. */
   reviewPath: string | null;
-  /** Null before the first analysis, and when no member is left to keep. */
+  /**
+   * Null before the first analysis. A family with no member in its original
+   * location has no Family record; its id stays here for a later restore.
+   */
   familyId: string | null;
   choice: FileChoice | null;
 }

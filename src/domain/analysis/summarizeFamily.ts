@@ -1,0 +1,57 @@
+import type { Family } from "../model/family";
+import type { FileEntry, TrackedFile } from "../model/file";
+import { normalizeText } from "../names/normalizeText";
+import type { FamilySuggestion } from "../retention/suggestFamily";
+
+function hasNewFiles(files: readonly TrackedFile[]): boolean {
+  return (
+    files.some(({ choice }) => choice?.sha256 !== undefined) &&
+    files.some(
+      ({ location, choice, sha256 }) =>
+        location === "original" &&
+        (choice === null || (choice.sha256 ?? sha256) !== sha256),
+    )
+  );
+}
+
+export function summarizeFamily(
+  familyId: string,
+  suggestion: FamilySuggestion<TrackedFile>,
+  keep: FileEntry,
+  files: readonly FileEntry[],
+): Family {
+  const family: Family = {
+    id: familyId,
+    projectId: keep.projectId,
+    label: suggestion.label,
+    keepFileId: keep.id,
+    suggestedKeepFileId: suggestion.members[0]?.file.id ?? keep.id,
+    alsoKeepIds: [],
+    confidence: suggestion.confidence,
+    scoreLead: suggestion.scoreLead,
+    userEdited: false,
+    hasNewFiles: false,
+    keepFileName: keep.name,
+    memberCount: 0,
+    pendingFileCount: 0,
+    pendingBytes: 0,
+    reviewFileCount: 0,
+    searchText: "",
+  };
+  for (const file of files) {
+    if (file.location === "missing") continue;
+    family.memberCount += 1;
+    family.searchText += `${normalizeText(file.name)}\n`;
+    if (file.choice !== null) family.userEdited = true;
+    if (file.location === "review") {
+      family.reviewFileCount += 1;
+    } else if (file.role === "also-keep") {
+      family.alsoKeepIds.push(file.id);
+    } else if (file.role === "staged") {
+      family.pendingFileCount += 1;
+      family.pendingBytes += file.sizeBytes;
+    }
+  }
+  family.hasNewFiles = family.userEdited && hasNewFiles(files);
+  return family;
+}
