@@ -1,0 +1,105 @@
+// Drizzle builds and decodes every value in JavaScript, which takes seconds for
+// 20,000 rows without a JIT. Here a chunk of rows crosses as one JSON text, so
+// native code (JSON.stringify, JSON.parse and SQLite) does the per-value work.
+import { getTableColumns, getTableName, sql, type SQL } from "drizzle-orm";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import chunk from "lodash/chunk";
+import { yieldToEventLoop } from "../../application/support/task";
+
+const ROWS_PER_CHUNK = 2_000;
+
+export interface BulkRows<Row> {
+  /** In insertion order. Without `condition`, selects every row. */
+  selectRows(condition?: SQL): Promise<Row[]>;
+  insertRows(rows: readonly Row[]): Promise<void>;
+  /** Inserts each row, or updates the one with its primary key. */
+  upsertRows(rows: readonly Row[]): Promise<void>;
+  deleteRows(condition: SQL | undefined): Promise<void>;
+}
+
+/** Like Drizzle's `inArray`, with one parameter for a list of any length. */
+export function isInList(column: SQLiteColumn, values: readonly string[]): SQL {
+  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+function getJsonExpression({ name, dataType }: SQLiteColumn): string {
+  if (dataType === "json") return `json("${name}")`;
+  if (dataType === "boolean") return `json(iif("${name}", 'true', 'false'))`;
+  return `"${name}"`;
+}
+
+/** The constant parts of the statements, built once per table. */
+function buildClauses(
+  table: SQLiteTable,
+): Record<"from" | "select" | "insert" | "onConflict", SQL> {
+  const tableName = `"${getTableName(table)}"`;
+  const columns = Object.entries(getTableColumns(table));
+  const names = columns.map(([, column]) => `"${column.name}"`);
+  const values = columns.map(([key]) => `value ->> '$.${key}'`);
+  const properties = columns.map(
+    ([key, column]) => `'${key}', ${getJsonExpression(column)}`,
+  );
+  const assignments = columns
+    .filter(([, column]) => !column.primary)
+    .map(([, { name }]) => `"${name}" = excluded."${name}"`);
+  return {
+    from: sql.raw(`FROM ${tableName}`),
+    select: sql.raw(`SELECT json_group_array(json_object(${properties}))`),
+    insert: sql.raw(`INSERT INTO ${tableName} (${names}) SELECT ${values}`),
+    // Without WHERE, SQLite parses ON as the start of a join constraint.
+    onConflict: sql.raw(`WHERE true ON CONFLICT DO UPDATE SET ${assignments}`),
+  };
+}
+
+async function forEachChunk<Item>(
+  items: readonly Item[],
+  callback: (items: Item[]) => Promise<unknown>,
+): Promise<void> {
+  for (const [index, chunkItems] of chunk(items, ROWS_PER_CHUNK).entries()) {
+    if (index > 0) await yieldToEventLoop();
+    await callback(chunkItems);
+  }
+}
+
+/** A JSON column of `table` must hold an object, an array or null. */
+export function createBulkRows<Table extends SQLiteTable>(
+  database: SqliteRemoteDatabase,
+  table: Table,
+): BulkRows<Table["$inferSelect"]> {
+  type Row = Table["$inferSelect"];
+  const { from, select, insert, onConflict } = buildClauses(table);
+
+  async function selectJsonArray<Item>(query: SQL): Promise<Item[]> {
+    const [json] = await database.get<[string]>(query);
+    return JSON.parse(json) as Item[];
+  }
+
+  function writeRows(rows: readonly Row[], suffix?: SQL): Promise<void> {
+    return forEachChunk(rows, (chunkRows) =>
+      database.run(
+        sql`${insert} FROM json_each(${JSON.stringify(chunkRows)}) ${suffix}`,
+      ),
+    );
+  }
+
+  return {
+    async selectRows(condition = sql`true`) {
+      const rowIds = await selectJsonArray<number>(
+        sql`SELECT json_group_array(rowid ORDER BY rowid) ${from} WHERE ${condition}`,
+      );
+      const chunks: Row[][] = [];
+      await forEachChunk(rowIds, async (chunkIds) => {
+        // SQLite visits the values of an IN list in ascending order.
+        const query = sql`${select} ${from} WHERE rowid IN (SELECT value FROM json_each(${JSON.stringify(chunkIds)}))`;
+        chunks.push(await selectJsonArray<Row>(query));
+      });
+      return chunks.flat();
+    },
+    insertRows: (rows) => writeRows(rows),
+    upsertRows: (rows) => writeRows(rows, onConflict),
+    async deleteRows(condition) {
+      await database.delete(table).where(condition);
+    },
+  };
+}

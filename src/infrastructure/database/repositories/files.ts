@@ -1,0 +1,23 @@
+import { eq } from "drizzle-orm";
+import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import type { FileRepository } from "../../../application/ports/repositories/files";
+import { createBulkRows, isInList } from "../bulkRows";
+import { files } from "../tables/files";
+
+export function createFileRepository(
+  database: SqliteRemoteDatabase,
+): FileRepository {
+  const bulkRows = createBulkRows(database, files);
+  return {
+    listByProject: (projectId) =>
+      bulkRows.selectRows(eq(files.projectId, projectId)),
+    listByFamilies: (familyIds) =>
+      bulkRows.selectRows(isInList(files.familyId, familyIds)),
+    listByIds: (fileIds) => bulkRows.selectRows(isInList(files.id, fileIds)),
+    saveAll: bulkRows.upsertRows,
+    async update(fileId, changes) {
+      await database.update(files).set(changes).where(eq(files.id, fileId));
+    },
+    removeAll: (fileIds) => bulkRows.deleteRows(isInList(files.id, fileIds)),
+  };
+}

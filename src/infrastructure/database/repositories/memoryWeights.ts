@@ -1,0 +1,17 @@
+import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import type { MemoryWeightRepository } from "../../../application/ports/repositories/memoryWeights";
+import { createBulkRows } from "../bulkRows";
+import { memoryWeights } from "../tables/memoryWeights";
+
+export function createMemoryWeightRepository(
+  database: SqliteRemoteDatabase,
+): MemoryWeightRepository {
+  const bulkRows = createBulkRows(database, memoryWeights);
+  return {
+    listAll: () => bulkRows.selectRows(),
+    saveAll: bulkRows.upsertRows,
+    async clear() {
+      await database.delete(memoryWeights);
+    },
+  };
+}
