@@ -1,0 +1,35 @@
+import type { Audit } from "./audit";
+
+export interface FileTotal {
+  fileCount: number;
+  sizeBytes: number;
+}
+
+/** Each file counts in `total` and in exactly one of the other four totals. */
+export interface AuditSummary {
+  total: FileTotal;
+  kept: FileTotal;
+  plannedToMove: FileTotal;
+  inReview: FileTotal;
+  missing: FileTotal;
+}
+
+export function summarizeAudit(audit: Audit): AuditSummary {
+  const summary: AuditSummary = {
+    total: { fileCount: 0, sizeBytes: 0 },
+    kept: { fileCount: 0, sizeBytes: 0 },
+    plannedToMove: { fileCount: 0, sizeBytes: 0 },
+    inReview: { fileCount: 0, sizeBytes: 0 },
+    missing: { fileCount: 0, sizeBytes: 0 },
+  };
+  for (const { location, role, sizeBytes } of audit.filesById.values()) {
+    let subtotal = role === "staged" ? summary.plannedToMove : summary.kept;
+    if (location === "review") subtotal = summary.inReview;
+    if (location === "missing") subtotal = summary.missing;
+    subtotal.fileCount += 1;
+    subtotal.sizeBytes += sizeBytes;
+    summary.total.fileCount += 1;
+    summary.total.sizeBytes += sizeBytes;
+  }
+  return summary;
+}
