@@ -91,15 +91,22 @@ CREATE TABLE `memory_weights` (
 CREATE TABLE `move_journal` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
-	`batch_id` text NOT NULL,
 	`file_id` text NOT NULL,
 	`direction` text NOT NULL,
 	`source_path` text NOT NULL,
-	`intermediate_path` text,
+	`intermediate_paths` text NOT NULL,
 	`target_path` text NOT NULL,
-	`sha256` text NOT NULL,
+	`record` text NOT NULL,
+	`keeps_file` integer NOT NULL,
+	`displaced_file_ids` text NOT NULL,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`file_id`) REFERENCES `files`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `stale_families` (
+	`family_id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `move_records` (
@@ -116,6 +123,7 @@ CREATE TABLE `move_records` (
 	`sha256` text NOT NULL,
 	`superseded_by_file_id` text,
 	`superseded_by_path` text,
+	`coexisting_paths` text NOT NULL,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`file_id`) REFERENCES `files`(`id`) ON UPDATE no action ON DELETE no action
 );

@@ -1,4 +1,4 @@
-import { sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import type { JournalEntry } from "../../../application/ports/repositories/moveJournal";
 import { files } from "./files";
 import { createProjectIdColumn } from "./projects";
@@ -6,13 +6,25 @@ import { createProjectIdColumn } from "./projects";
 export const moveJournal = sqliteTable("move_journal", {
   id: text("id").primaryKey(),
   projectId: createProjectIdColumn(),
-  batchId: text("batch_id").notNull(),
   fileId: text("file_id")
     .notNull()
     .references(() => files.id),
   direction: text("direction").$type<JournalEntry["direction"]>().notNull(),
   sourcePath: text("source_path").notNull(),
-  intermediatePath: text("intermediate_path"),
+  intermediatePaths: text("intermediate_paths", { mode: "json" })
+    .$type<string[]>()
+    .notNull(),
   targetPath: text("target_path").notNull(),
-  sha256: text("sha256").notNull(),
+  record: text("record", { mode: "json" })
+    .$type<JournalEntry["record"]>()
+    .notNull(),
+  keepsFile: integer("keeps_file", { mode: "boolean" }).notNull(),
+  displacedFileIds: text("displaced_file_ids", { mode: "json" })
+    .$type<string[]>()
+    .notNull(),
+});
+
+export const staleFamilies = sqliteTable("stale_families", {
+  familyId: text("family_id").primaryKey(),
+  projectId: createProjectIdColumn(),
 });

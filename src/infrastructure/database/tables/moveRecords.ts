@@ -21,6 +21,9 @@ export const moveRecords = sqliteTable(
     sha256: text("sha256").notNull(),
     supersededByFileId: text("superseded_by_file_id"),
     supersededByPath: text("superseded_by_path"),
+    coexistingPaths: text("coexisting_paths", { mode: "json" })
+      .$type<string[]>()
+      .notNull(),
   },
   (table) => [
     index("move_records_project_id").on(table.projectId),
