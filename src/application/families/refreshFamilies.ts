@@ -3,12 +3,15 @@ import isEqual from "lodash/isEqual";
 import { reanalyzeFamilies } from "../../domain/analysis/analyzeFiles";
 import type { Family } from "../../domain/model/family";
 import type { FileEntry } from "../../domain/model/file";
-import type { WeightsByMarker } from "../../domain/model/memory";
 import type { Repositories } from "../ports/database";
 
 export interface FamilyChanges {
   savedFamilies: Family[];
   removedFamilyIds: string[];
+}
+
+export function getFamilyIds(files: readonly FileEntry[]): string[] {
+  return [...new Set(files.flatMap(({ familyId }) => familyId ?? []))];
 }
 
 /**
@@ -19,12 +22,11 @@ export async function saveFamilies(
   repositories: Repositories,
   storedFiles: readonly FileEntry[],
   updatedFiles: readonly FileEntry[],
-  weights: WeightsByMarker,
 ): Promise<FamilyChanges> {
-  const { families, files } = reanalyzeFamilies(updatedFiles, weights);
+  const { families, files } = reanalyzeFamilies(updatedFiles);
   const storedFilesById = new Map(storedFiles.map((file) => [file.id, file]));
   const removedFamilyIds = difference(
-    [...new Set(storedFiles.flatMap(({ familyId }) => familyId ?? []))],
+    getFamilyIds(storedFiles),
     families.map(({ id }) => id),
   );
 
@@ -40,10 +42,7 @@ export async function saveFamilies(
 export async function refreshFamilies(
   repositories: Repositories,
   familyIds: readonly string[],
-  weights: WeightsByMarker,
 ): Promise<void> {
-  const files = await repositories.files.listByFamilies([
-    ...new Set(familyIds),
-  ]);
-  await saveFamilies(repositories, files, files, weights);
+  const files = await repositories.files.listByFamilies(familyIds);
+  await saveFamilies(repositories, files, files);
 }

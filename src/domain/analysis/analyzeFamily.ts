@@ -84,7 +84,11 @@ export function analyzeFamily(
   if (absentFiles.length === members.length) {
     return {
       families: [],
-      files: absentFiles.map((file) => ({ ...file, familyId })),
+      files: absentFiles.map((file) => ({
+        ...file,
+        familyId,
+        supersededByFileId: null,
+      })),
     };
   }
 

@@ -9,6 +9,7 @@ import {
   type ParsedMember,
 } from "./analyzeFamily";
 import { assignFamilyIds, type FamilyIds } from "./assignFamilyIds";
+import { getRecordedWeights } from "./getRecordedWeights";
 
 interface AnalysisInput {
   /** Every entry of the project, including those in Review or missing. */
@@ -99,13 +100,10 @@ export function analyzeFiles({
 }
 
 /** Recomputes the families that `files` are in, without regrouping. */
-export function reanalyzeFamilies(
-  files: readonly FileEntry[],
-  weights: WeightsByMarker,
-): Analysis {
+export function reanalyzeFamilies(files: readonly FileEntry[]): Analysis {
   return analyzeFamilies(
     files.map((file) => parseFile(file)),
     (file) => file.familyId,
-    weights,
+    getRecordedWeights(files),
   );
 }

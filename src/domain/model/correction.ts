@@ -31,6 +31,7 @@ export interface Correction {
   toFileId: string | null;
   directoryPath: string | null;
   winningMarkers: string[];
+  /** For every member of the families that the edit touched. */
   previousChoices: PreviousChoice[];
   /** The change applied to each marker's weight, after the cap. */
   weightChanges: Record<string, number>;

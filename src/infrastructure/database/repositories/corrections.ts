@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, sql } from "drizzle-orm";
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import type { CorrectionRepository } from "../../../application/ports/repositories/corrections";
 import { createBulkRows } from "../bulkRows";
@@ -24,6 +24,18 @@ export function createCorrectionRepository(
         .orderBy(desc(sql`rowid`))
         .limit(1);
       return correction ?? null;
+    },
+    async listRegroupedFileIds(projectId) {
+      const rows = await database
+        .select({ fileId: corrections.toFileId })
+        .from(corrections)
+        .where(
+          and(
+            eq(corrections.projectId, projectId),
+            inArray(corrections.kind, ["moveToFamily", "split"]),
+          ),
+        );
+      return rows.flatMap(({ fileId }) => fileId ?? []);
     },
     insert: (correction) => bulkRows.insertRows([correction]),
     async markUndone(correctionId, undoneAt) {

@@ -1,6 +1,6 @@
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import type { MemoryWeightRepository } from "../../../application/ports/repositories/memoryWeights";
-import { createBulkRows } from "../bulkRows";
+import { createBulkRows, isInList } from "../bulkRows";
 import { memoryWeights } from "../tables/memoryWeights";
 
 export function createMemoryWeightRepository(
@@ -10,6 +10,8 @@ export function createMemoryWeightRepository(
   return {
     listAll: () => bulkRows.selectRows(),
     saveAll: bulkRows.upsertRows,
+    removeAll: (markers) =>
+      bulkRows.deleteRows(isInList(memoryWeights.marker, markers)),
     async clear() {
       await database.delete(memoryWeights);
     },
