@@ -15,6 +15,7 @@ export type MoveErrorCode =
   | "storageFull"
   | "moveUnsupported"
   | "interrupted"
+  | "nameChanged"
   | "pathOccupied"
   | "parentMissing"
   | "missingFromReview"
@@ -46,4 +47,10 @@ export interface MoveRecord {
   sha256: string;
   supersededByFileId: string | null;
   supersededByPath: string | null;
+  /**
+   * `fromPath` and the paths beside it that differed only in letter case or
+   * normalization form, which proves that the storage tells them apart.
+   * Empty when there were none.
+   */
+  coexistingPaths: string[];
 }
