@@ -1,6 +1,8 @@
 /** Milliseconds since the Unix epoch. */
 export type Timestamp = number;
 
+export const MAX_PROJECT_NAME_LENGTH = 255;
+
 export type ProjectStatus =
   "draft" | "scanned" | "planned" | "applied" | "exported";
 

@@ -4,6 +4,8 @@ export interface FileRepository {
   listByProject(projectId: string): Promise<FileEntry[]>;
   listByFamilies(familyIds: readonly string[]): Promise<FileEntry[]>;
   listByIds(fileIds: readonly string[]): Promise<FileEntry[]>;
+  /** The files of every project whose `location` is "review". */
+  listInReview(): Promise<FileEntry[]>;
   /** Inserts each file, or replaces the one with its id. */
   saveAll(files: readonly FileEntry[]): Promise<void>;
   update(fileId: string, changes: Partial<FileEntry>): Promise<void>;

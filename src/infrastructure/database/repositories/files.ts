@@ -14,6 +14,7 @@ export function createFileRepository(
     listByFamilies: (familyIds) =>
       bulkRows.selectRows(isInList(files.familyId, familyIds)),
     listByIds: (fileIds) => bulkRows.selectRows(isInList(files.id, fileIds)),
+    listInReview: () => bulkRows.selectRows(eq(files.location, "review")),
     saveAll: bulkRows.upsertRows,
     async update(fileId, changes) {
       await database.update(files).set(changes).where(eq(files.id, fileId));

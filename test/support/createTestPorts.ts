@@ -1,0 +1,31 @@
+import { Mutex } from "async-mutex";
+import type { Ports } from "../../src/application/ports";
+import { createDatabase } from "../../src/infrastructure/database/createDatabase";
+import { createFakeBilling, type FakeBilling } from "../fakes/billing";
+import { createFakeDevice, type FakeDevice } from "../fakes/device";
+import {
+  createFakeDirectoryAccess,
+  type FakeDirectoryAccess,
+} from "../fakes/directory/fakeDirectoryAccess";
+import { createFakeExportPorts } from "../fakes/export";
+import { createLibsqlConnection } from "../fakes/libsqlConnection";
+
+export interface TestPorts extends Ports, FakeDevice {
+  directoryAccess: FakeDirectoryAccess;
+  billing: FakeBilling;
+  exports: ReturnType<typeof createFakeExportPorts>;
+}
+
+/** A fresh install: fakes for the device, and a migrated in-memory database. */
+export async function createTestPorts(): Promise<TestPorts> {
+  const database = createDatabase(createLibsqlConnection());
+  await database.runMigrations();
+  return {
+    ...createFakeDevice(),
+    database,
+    directoryAccess: createFakeDirectoryAccess(),
+    billing: createFakeBilling(),
+    exports: createFakeExportPorts(),
+    batchMutex: new Mutex(),
+  };
+}
