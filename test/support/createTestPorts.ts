@@ -7,13 +7,13 @@ import {
   createFakeDirectoryAccess,
   type FakeDirectoryAccess,
 } from "../fakes/directory/fakeDirectoryAccess";
-import { createFakeExportPorts } from "../fakes/export";
+import { createFakeExportPorts, type FakeExportPorts } from "../fakes/export";
 import { createLibsqlConnection } from "../fakes/libsqlConnection";
 
 export interface TestPorts extends Ports, FakeDevice {
   directoryAccess: FakeDirectoryAccess;
   billing: FakeBilling;
-  exports: ReturnType<typeof createFakeExportPorts>;
+  exports: FakeExportPorts;
 }
 
 /** A fresh install: fakes for the device, and a migrated in-memory database. */

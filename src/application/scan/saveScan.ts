@@ -97,7 +97,7 @@ export async function saveScan(
     });
     await yieldToEventLoop();
 
-    const entries = analysis.files.concat(changes.unavailableFiles);
+    const entries = analysis.files.concat(changes.detachedFiles);
     await files.removeAll(changes.removedFileIds);
     await files.saveAll(entries);
     await replaceFamilies(families, previousFamilies, analysis.families);

@@ -22,7 +22,8 @@ interface ReconciliationInput {
 export interface Reconciliation {
   /** The input of the next analysis. */
   trackedFiles: (TrackedFile | FileEntry)[];
-  unavailableFiles: FileEntry[];
+  /** Entries that stay recorded, but belong to no family. */
+  detachedFiles: FileEntry[];
   removedFileIds: string[];
   /** Entries that the user moved back from Review outside the app. */
   returnedFileIds: string[];
@@ -64,7 +65,7 @@ export function reconcileFiles(input: ReconciliationInput): Reconciliation {
   const { projectId, tree, knownFiles, historyFileIds, vacatedFileIds } = input;
   const result: Reconciliation = {
     trackedFiles: [],
-    unavailableFiles: [],
+    detachedFiles: [],
     removedFileIds: [],
     returnedFileIds: [],
     newFileCount: 0,
@@ -110,10 +111,11 @@ export function reconcileFiles(input: ReconciliationInput): Reconciliation {
       file.location === "original" &&
       isUnavailable(file.relativePath, unavailablePaths)
     ) {
-      result.unavailableFiles.push(detachFromFamily(file));
+      result.detachedFiles.push(detachFromFamily(file));
     } else if (historyFileIds.has(file.id) || file.choice !== null) {
-      const familyId = reattachToFamily(file).familyId ?? input.createId();
-      result.trackedFiles.push({ ...file, familyId, location: "missing" });
+      const missingFile: FileEntry = { ...file, location: "missing" };
+      if (file.familyId === null) result.detachedFiles.push(missingFile);
+      else result.trackedFiles.push(missingFile);
     } else {
       result.removedFileIds.push(file.id);
     }

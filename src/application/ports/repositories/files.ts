@@ -4,6 +4,11 @@ export interface FileRepository {
   listByProject(projectId: string): Promise<FileEntry[]>;
   listByFamilies(familyIds: readonly string[]): Promise<FileEntry[]>;
   listByIds(fileIds: readonly string[]): Promise<FileEntry[]>;
+  /** The files whose original path is below `directoryPath`. */
+  listByDirectory(
+    projectId: string,
+    directoryPath: string,
+  ): Promise<FileEntry[]>;
   /** The files of every project whose `location` is "review". */
   listInReview(): Promise<FileEntry[]>;
   /** Inserts each file, or replaces the one with its id. */

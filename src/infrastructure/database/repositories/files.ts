@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import type { FileRepository } from "../../../application/ports/repositories/files";
 import { createBulkRows, isInList } from "../bulkRows";
@@ -14,6 +14,16 @@ export function createFileRepository(
     listByFamilies: (familyIds) =>
       bulkRows.selectRows(isInList(files.familyId, familyIds)),
     listByIds: (fileIds) => bulkRows.selectRows(isInList(files.id, fileIds)),
+    listByDirectory(projectId, directoryPath) {
+      const prefix = directoryPath === "" ? "" : `${directoryPath}/`;
+      // LIKE would ignore case and read "%" and "_" in the path as wildcards.
+      return bulkRows.selectRows(
+        and(
+          eq(files.projectId, projectId),
+          sql`instr(${files.relativePath}, ${prefix}) = 1`,
+        ),
+      );
+    },
     listInReview: () => bulkRows.selectRows(eq(files.location, "review")),
     saveAll: bulkRows.upsertRows,
     async update(fileId, changes) {

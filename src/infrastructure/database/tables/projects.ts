@@ -22,7 +22,11 @@ export const projects = sqliteTable("projects", {
 
 /** Removing a project removes every row that refers to it through this column. */
 export function createProjectIdColumn(): NotNull<
-  SQLiteTextBuilderInitial<"project_id", [string, ...string[]], undefined>
+  SQLiteTextBuilderInitial<
+    "project_id",
+    [string, ...string[]],
+    number | undefined
+  >
 > {
   return text("project_id")
     .notNull()
