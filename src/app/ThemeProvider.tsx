@@ -1,0 +1,29 @@
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, type ReactNode, useMemo } from "react";
+import { useColorScheme } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+import { createTheme } from "../common/theme/createTheme";
+import { useSettings } from "../features/Settings/hooks/useSettings";
+
+export function ThemeProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { appearance } = useSettings();
+  const systemScheme = useColorScheme();
+  const isMotionReduced = useReducedMotion();
+  const isDark =
+    (appearance === "system" ? systemScheme : appearance) === "dark";
+  const theme = useMemo(
+    () => createTheme(isDark, isMotionReduced),
+    [isDark, isMotionReduced],
+  );
+  return (
+    <PaperProvider theme={theme}>
+      <StatusBar style={isDark ? "light" : "dark"} />
+      {children}
+    </PaperProvider>
+  );
+}

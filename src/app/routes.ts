@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+
+export type UpgradeReason =
+  "projectLimit" | "memory" | "batchExport" | "browse";
+
+export type RouteParams = {
+  Projects: undefined;
+  Scan: { projectId: string };
+  Families: { projectId: string };
+  FamilyDetail: { projectId: string; familyId: string };
+  MoveToFamily: { projectId: string; fileId: string };
+  SkippedFiles: { projectId: string };
+  Plan: { projectId: string };
+  MoveResult: { projectId: string };
+  History: { projectId: string };
+  Export: { projectId: string };
+  BatchExport: undefined;
+  PdfPreview:
+    | { kind: "project"; projectId: string }
+    | { kind: "saved"; uri: string; name: string };
+  Upgrade: { reason: UpgradeReason };
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> =
+  NativeStackScreenProps<RouteParams, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
+  return useNavigation();
+}

@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { createThemedStyles } from "../theme/createThemedStyles";
+import type { Tone } from "../theme/palettes";
+import { radii, spacing } from "../theme/tokens";
+import { Button, type ButtonProps } from "./Button";
+import type { IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+import { Overlay } from "./Overlay";
+import { Text } from "./Text";
+
+const MAX_ACTIONS_IN_ROW = 2;
+
+interface Props {
+  isVisible: boolean;
+  icon?: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  /** The main action comes last. More than two are stacked, the last on top. */
+  actions: ButtonProps[];
+  /** Without it, only an action closes the dialog. */
+  onDismiss?: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  isVisible,
+  icon,
+  tone,
+  title,
+  message,
+  actions,
+  onDismiss,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const isStacked = actions.length > MAX_ACTIONS_IN_ROW;
+  return (
+    <Overlay
+      isVisible={isVisible}
+      accessibilityLabel={title}
+      onDismiss={onDismiss}
+      containerStyle={styles.container}
+      surfaceStyle={styles.surface}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {icon && <IconTile icon={icon} tone={tone} />}
+        <Text role="heading" variant="figure">
+          {title}
+        </Text>
+        {message !== undefined && <Text color="secondary">{message}</Text>}
+        {children}
+        <View style={isStacked ? styles.actionStack : styles.actionRow}>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  container: { alignItems: "center", padding: 20 },
+  surface: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: 420,
+    maxHeight: "100%",
+    borderRadius: radii.dialog,
+    backgroundColor: palette.surface,
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+  actionRow: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+  actionStack: {
+    flexDirection: "column-reverse",
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+}));

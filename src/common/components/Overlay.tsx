@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  KeyboardAvoidingView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
+import { Modal, Portal } from "react-native-paper";
+
+interface Props {
+  isVisible: boolean;
+  accessibilityLabel: string;
+  /** Without it, neither the scrim nor the back button closes the overlay. */
+  onDismiss?: () => void;
+  containerStyle?: StyleProp<ViewStyle>;
+  surfaceStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** What Dialog and BottomSheet share: a modal that stays above the keyboard. */
+export function Overlay({
+  isVisible,
+  accessibilityLabel,
+  onDismiss,
+  containerStyle,
+  surfaceStyle,
+  children,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  if (!isVisible) return null;
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View style={styles.fill}>
+          <Modal
+            visible
+            dismissable={onDismiss !== undefined}
+            onDismiss={onDismiss}
+            overlayAccessibilityLabel={t("common.close")}
+            style={containerStyle}
+            contentContainerStyle={surfaceStyle}
+          >
+            <View
+              role="dialog"
+              aria-modal
+              accessibilityLabel={accessibilityLabel}
+              style={styles.content}
+            >
+              {children}
+            </View>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexShrink: 1 },
+});

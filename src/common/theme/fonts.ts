@@ -1,0 +1,12 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import iconFont from "@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf";
+
+/** Keyed by font family. */
+export const FONT_ASSETS = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  MaterialDesignIcons: iconFont,
+};

@@ -1,0 +1,57 @@
+import type { reasons as english } from "../en/reasons";
+import type { Translation } from "../types";
+
+export const reasons: Translation<typeof english> = {
+  score: {
+    containsWord: "enthält „{{word}}“",
+    highestVersion: "höchste Version {{version}}",
+    highestNumber: "höchste Nummer {{version}}",
+    newest: "neueste",
+    exactDuplicate: "exaktes Duplikat",
+    preferredMarker: "du hast „{{marker}}“ bevorzugt",
+    rejectedMarker: "du hast „{{marker}}“ übergangen",
+  },
+  retention: {
+    differentDirectory: "anderer Ordner",
+    differentNumber: "andere Nummer",
+    differentDate: "anderes Datum",
+    differentFormat: "anderes Format",
+    reviewerCopy: "Kopie einer anderen Person",
+    differentName: "anderer Name",
+    signedCopy: "unterschriebene Fassung",
+    laterVersion: "spätere Version",
+    cleanCopy: "Reinfassung",
+    newerEdit: "neuere Bearbeitung",
+  },
+  moveError: {
+    changedSinceScan: "seit dem Scan geändert",
+    fileMissing: "seit dem Scan geändert: die Datei fehlt",
+    keptFileChanged:
+      "die behaltene Datei {{path}} wurde seit dem Scan geändert",
+    keptFileMissing: "die behaltene Datei {{path}} fehlt",
+    notDownloaded: "{{path}} ist nicht heruntergeladen",
+    unreadable: "{{path}} konnte nicht gelesen werden",
+    targetOccupied: "{{path}} ist schon belegt",
+    nameTooLong: "der Name ist zu lang für eine Nummer",
+    readOnly: "der Ordner ist schreibgeschützt",
+    storageFull: "der Speicher ist voll",
+    moveUnsupported: "dieser Ort kann keine Dateien verschieben",
+    interrupted: "das Verschieben wurde unterbrochen",
+    pathOccupied: "unter {{path}} liegt eine andere Datei",
+    parentMissing: "der Ordner {{path}} fehlt",
+    missingFromReview: "nicht mehr in Review",
+    unknown: "der Speicher hat einen Fehler gemeldet",
+  },
+  skip: {
+    hidden: "Versteckt",
+    lockFile: "Office-Sperrdatei",
+    systemFile: "Systemdatei",
+    symlink: "Verknüpfung zu einem anderen Ort",
+    package: "App-Paket",
+    virtual: "Online-Dokument",
+    unreadable: "Nicht lesbar",
+    tooDeep: "Tiefer als fünf Ordner",
+    notDownloaded: "Nicht heruntergeladen",
+    otherProjectReview: "Review-Ordner eines anderen Projekts",
+  },
+};

@@ -1,0 +1,3 @@
+export const audit = {
+  "title": "Cleanup audit"
+} as const;

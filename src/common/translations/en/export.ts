@@ -1,0 +1,3 @@
+export const exportScreens = {
+  "title": "Export audit"
+} as const;

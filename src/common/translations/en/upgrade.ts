@@ -1,0 +1,3 @@
+export const upgrade = {
+  "title": "Sheaf Pro"
+} as const;

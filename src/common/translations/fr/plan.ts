@@ -1,0 +1,6 @@
+import type { plan as english } from "../en/plan";
+import type { Translation } from "../types";
+
+export const plan: Translation<typeof english> = {
+  "title": "Plan de rangement"
+};

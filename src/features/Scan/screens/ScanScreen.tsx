@@ -1,0 +1,85 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "../../../app/routes";
+import { AppBar } from "../../../common/components/AppBar";
+import { Button } from "../../../common/components/Button";
+import { Screen } from "../../../common/components/Screen";
+import { CreationErrorBanner } from "../../Projects/components/CreationErrorBanner";
+import { useProjectCreation } from "../../Projects/hooks/useProjectCreation";
+import { useProject } from "../../Projects/hooks/useProjects";
+import { ScanOutcome } from "../components/ScanOutcome";
+import { ScanProgressView } from "../components/ScanProgressView";
+import { useScan } from "../hooks/useScan";
+
+export function ScanScreen({
+  route,
+  navigation,
+}: ScreenProps<"Scan">): ReactElement {
+  const { projectId } = route.params;
+  const { t } = useTranslation();
+  const project = useProject(projectId).data;
+  const creation = useProjectCreation();
+  const { progress, errorCode, isCancelling, restartScan, cancelScan } =
+    useScan(projectId);
+
+  if (errorCode === null) {
+    return (
+      <Screen
+        hasBackdrop
+        header={<AppBar leading="none" title={project?.name} />}
+        footer={
+          <Button
+            variant="tonal"
+            label={t("common.cancel")}
+            isBusy={isCancelling}
+            onPress={cancelScan}
+          />
+        }
+      >
+        <ScanProgressView progress={progress} />
+      </Screen>
+    );
+  }
+
+  const isDraft = project?.status === "draft";
+  const needsOtherDirectory =
+    isDraft && (errorCode === "tooManyFiles" || errorCode === "emptyDirectory");
+  return (
+    <Screen
+      hasBackdrop
+      header={<AppBar title={project?.name} />}
+      footer={
+        <>
+          {needsOtherDirectory && (
+            <Button
+              icon="folder-open-outline"
+              label={t("scan.chooseOtherDirectory")}
+              onPress={() => creation.pickDirectory(projectId)}
+            />
+          )}
+          <Button
+            variant={needsOtherDirectory ? "text" : "primary"}
+            label={
+              errorCode === "cancelled"
+                ? t("scan.resume")
+                : t("common.scanAgain")
+            }
+            onPress={restartScan}
+          />
+          {project && !isDraft && (
+            <Button
+              variant="text"
+              label={t("scan.showEarlierResult")}
+              onPress={() => navigation.replace("Families", { projectId })}
+            />
+          )}
+        </>
+      }
+    >
+      <ScanOutcome
+        errorCode={errorCode}
+        notice={<CreationErrorBanner creation={creation} />}
+      />
+    </Screen>
+  );
+}
