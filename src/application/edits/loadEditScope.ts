@@ -11,7 +11,9 @@ async function listRegroupedFiles(
 ): Promise<FileEntry[]> {
   const fileIds = await corrections.listRegroupedFileIds(projectId);
   const candidates = await files.listByIds(fileIds);
-  return candidates.filter(({ choice }) => choice?.familyId);
+  return candidates.filter(
+    ({ familyId, choice }) => familyId && choice?.familyId,
+  );
 }
 
 async function listTouchedFamilyIds(

@@ -1,12 +1,15 @@
+import { compareFamilies } from "../../domain/families/familyList";
 import type { Family, FamilyWithFiles } from "../../domain/model/family";
 import type { SkippedFile } from "../../domain/model/file";
 import type { Ports } from "../ports";
 
-export function listFamilies(
+/** Sorted by label. */
+export async function listFamilies(
   { database }: Ports,
   projectId: string,
 ): Promise<Family[]> {
-  return database.families.listByProject(projectId);
+  const families = await database.families.listByProject(projectId);
+  return families.sort(compareFamilies);
 }
 
 /** Null when an edit or a scan has removed the family. Omits missing files. */

@@ -10,7 +10,7 @@ export interface Member {
   assessment: FileAssessment;
 }
 
-const WITHIN_DOCUMENT_REASONS: ReadonlySet<RetentionReason> = new Set([
+export const WITHIN_DOCUMENT_REASONS: ReadonlySet<RetentionReason> = new Set([
   "signedCopy",
   "laterVersion",
   "cleanCopy",

@@ -3,15 +3,18 @@ import type { FileEntry, TrackedFile } from "../model/file";
 import { normalizeText } from "../names/normalizeText";
 import type { FamilySuggestion } from "../retention/suggestFamily";
 
-function hasNewFiles(files: readonly TrackedFile[]): boolean {
+/** In an edited family: the file arrived or changed after the latest edit. */
+export function isNewFile({ location, choice, sha256 }: TrackedFile): boolean {
   return (
-    files.some(({ choice }) => choice?.sha256 !== undefined) &&
-    files.some(
-      ({ location, choice, sha256 }) =>
-        location === "original" &&
-        (choice === null || (choice.sha256 ?? sha256) !== sha256),
-    )
+    location === "original" &&
+    (choice === null || (choice.sha256 ?? sha256) !== sha256)
   );
+}
+
+function hasNewFiles(files: readonly TrackedFile[]): boolean {
+  // A restore also leaves a choice, but only an edit records a hash.
+  const wasEdited = files.some(({ choice }) => choice?.sha256 !== undefined);
+  return wasEdited && files.some(isNewFile);
 }
 
 export function summarizeFamily(
@@ -36,12 +39,12 @@ export function summarizeFamily(
     pendingFileCount: 0,
     pendingBytes: 0,
     reviewFileCount: 0,
-    searchText: "",
+    searchText: normalizeText(suggestion.label),
   };
   for (const file of files) {
     if (file.location === "missing") continue;
     family.memberCount += 1;
-    family.searchText += `${normalizeText(file.name)}\n`;
+    family.searchText += `\n${normalizeText(file.name)}`;
     if (file.choice !== null) family.userEdited = true;
     if (file.location === "review") {
       family.reviewFileCount += 1;

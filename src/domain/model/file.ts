@@ -54,11 +54,12 @@ export interface FileChoice {
 export interface TrackedFile extends ScannedFile {
   projectId: string;
   location: FileLocation;
-  /** The current path while `location` is "review"; otherwise null. */
+  /** The path under Review. A file that went missing from Review keeps it. */
   reviewPath: string | null;
   /**
-   * Null before the first analysis. A family with no member in its original
-   * location has no Family record; its id stays here for a later restore.
+   * Null before the first analysis, and while a scan cannot read the file. A
+   * family with no member in its original location has no Family record; its id
+   * stays here for a later restore.
    */
   familyId: string | null;
   choice: FileChoice | null;
