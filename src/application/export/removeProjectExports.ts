@@ -1,15 +1,14 @@
 import type { Ports } from "../ports";
-import { PREVIEW_DIRECTORY_NAME } from "./exportPaths";
+import { listProjectExports } from "./listExports";
+import { removeUnrecordedExports } from "./removeUnrecordedExports";
 
-/** Also removes the batch exports that include the project, and the preview. */
+/** Also removes the batch exports that include the project, and any preview. */
 export async function removeProjectExports(
-  { database, exports: { storage } }: Ports,
+  ports: Ports,
   projectId: string,
 ): Promise<void> {
-  for (const record of await database.exportRecords.listAll()) {
-    if (!record.projectIds.includes(projectId)) continue;
-    await storage.removeDirectory(record.id);
-    await database.exportRecords.remove(record.id);
+  for (const record of await listProjectExports(ports, projectId)) {
+    await ports.database.exportRecords.remove(record.id);
   }
-  await storage.removeDirectory(PREVIEW_DIRECTORY_NAME);
+  await removeUnrecordedExports(ports);
 }

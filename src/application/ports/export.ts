@@ -1,4 +1,4 @@
-import type { Report } from "../../domain/audit/report/report";
+import type { Report } from "../../domain/audit/report";
 import type { TaskOptions } from "../support/task";
 
 /**
@@ -25,7 +25,7 @@ export interface PdfFile {
 
 export interface ExportPorts {
   storage: ExportStorage;
-  /** Reports progress as the number of table rows that are laid out. */
+  /** Reports progress from 0 to 1. */
   renderPdf(report: Report, options: TaskOptions<number>): Promise<Uint8Array>;
   /** Opens the share sheet for a file in `storage`. Also resolves on cancel. */
   shareFile(filePath: string, mimeType: string): Promise<void>;

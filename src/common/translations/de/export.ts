@@ -2,5 +2,5 @@ import type { exportScreens as english } from "../en/export";
 import type { Translation } from "../types";
 
 export const exportScreens: Translation<typeof english> = {
-  "title": "Protokoll exportieren"
+  title: "Protokoll exportieren",
 };

@@ -1,3 +1,3 @@
 export const exportScreens = {
-  "title": "Export audit"
+  title: "Export audit",
 } as const;

@@ -27,6 +27,8 @@ export interface Table {
   columns: Column[];
   /** Lazy, so that 20,000 rows are never in memory together. Iterable once. */
   rows: Iterable<Row>;
+  /** The number of "cells" rows. */
+  rowCount: number;
 }
 
 export interface LabelledValue {
@@ -46,8 +48,6 @@ export interface Report {
   notes: LabelledValue[];
   contentsTitle: string;
   tables: Table[];
-  /** The number of "cells" rows in `tables`. */
-  rowCount: number;
   footer: string;
   continuedLabel: string;
   formatPageNumber(pageNumber: number, pageCount: number): string;

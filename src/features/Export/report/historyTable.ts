@@ -1,0 +1,72 @@
+import memoize from "lodash/memoize";
+import { describeMoveError } from "../../../common/translations/describe";
+import type { Row, Table } from "../../../domain/audit/report";
+import type { ReportContext } from "./reportContext";
+import {
+  createColumn,
+  createParagraph,
+  createTimeCell,
+  MOVE_STATE_TONES,
+} from "./tableParts";
+
+function* generateRows({
+  audit,
+  t,
+  labels,
+  formatter,
+}: ReportContext): Generator<Row> {
+  // Batches are numbered in the order in which they first appear.
+  let batchCount = 0;
+  const getBatchTitle = memoize<(batchId: string) => string>(() =>
+    t("audit.history.batch", { number: ++batchCount }),
+  );
+  let previousBatchId: string | null = null;
+
+  for (const record of audit.moveRecords) {
+    if (record.batchId !== previousBatchId) {
+      yield { kind: "group", title: getBatchTitle(record.batchId), detail: "" };
+      previousBatchId = record.batchId;
+    }
+    const { state, error } = record;
+    const resultCell = [
+      createParagraph(
+        labels.moveStates[state],
+        "strong",
+        MOVE_STATE_TONES[state],
+      ),
+    ];
+    if (error)
+      resultCell.push(createParagraph(describeMoveError(t, error), "detail"));
+    const cells = [
+      createTimeCell(record.at),
+      [
+        createParagraph(record.fromPath),
+        createParagraph(record.toPath),
+        createParagraph(record.sha256, "hash"),
+      ],
+      [createParagraph(formatter.formatCount(record.sizeBytes))],
+      resultCell,
+    ];
+    yield { kind: "cells", cells };
+  }
+}
+
+export function createHistoryTable(context: ReportContext): Table {
+  const {
+    audit,
+    t,
+    labels: { columns },
+  } = context;
+  return {
+    title: t("audit.history.title"),
+    description: t("audit.history.description"),
+    columns: [
+      createColumn(columns.time, 0.175),
+      createColumn(columns.paths, 0.505),
+      createColumn(columns.size, 0.125, "right"),
+      createColumn(columns.result, 0.195),
+    ],
+    rows: generateRows(context),
+    rowCount: audit.moveRecords.length,
+  };
+}
