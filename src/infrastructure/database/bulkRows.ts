@@ -7,7 +7,7 @@ import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import chunk from "lodash/chunk";
 import { yieldToEventLoop } from "../../application/support/task";
 
-const ROWS_PER_CHUNK = 2_000;
+const ROWS_PER_CHUNK = 1_000;
 
 export interface BulkRows<Row> {
   /** In insertion order. Without `condition`, selects every row. */
@@ -46,7 +46,9 @@ function buildClauses(
   return {
     from: sql.raw(`FROM ${tableName}`),
     select: sql.raw(`SELECT json_group_array(json_object(${properties}))`),
-    insert: sql.raw(`INSERT INTO ${tableName} (${names}) SELECT ${values}`),
+    insert: sql.raw(
+      `INSERT INTO ${tableName} (${names}) SELECT ${values} FROM chunk`,
+    ),
     // Without WHERE, SQLite parses ON as the start of a join constraint.
     onConflict: sql.raw(`WHERE true ON CONFLICT DO UPDATE SET ${assignments}`),
   };
@@ -76,9 +78,12 @@ export function createBulkRows<Table extends SQLiteTable>(
   }
 
   function writeRows(rows: readonly Row[], suffix?: SQL): Promise<void> {
+    // Without MATERIALIZED, SQLite would parse each row once per column.
     return forEachChunk(rows, (chunkRows) =>
       database.run(
-        sql`${insert} FROM json_each(${JSON.stringify(chunkRows)}) ${suffix}`,
+        sql`WITH chunk AS MATERIALIZED (
+          SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(chunkRows)})
+        ) ${insert} ${suffix}`,
       ),
     );
   }
