@@ -1,4 +1,5 @@
 import type { SqliteConnection } from "./sqliteConnection";
+import { toDatabaseError } from "./toDatabaseError";
 
 /** Commits when `callback` resolves, and rolls back when it rejects. */
 export async function runInTransaction<Result>(
@@ -14,6 +15,6 @@ export async function runInTransaction<Result>(
     // SQLite rolls back by itself after some errors, such as a full disk.
     // ROLLBACK then fails too, which must not replace the original error.
     await connection.executeScript("ROLLBACK").catch(() => undefined);
-    throw error;
+    throw toDatabaseError(error);
   }
 }
