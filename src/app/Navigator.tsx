@@ -1,0 +1,44 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { useTheme } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+import { TRANSITION_MS } from "../common/theme/tokens";
+import { useLastRouteRecorder } from "../features/Projects/hooks/useLastRoute";
+import { ProjectsScreen } from "../features/Projects/screens/ProjectsScreen";
+import { ScanScreen } from "../features/Scan/screens/ScanScreen";
+import type { RouteParams } from "./routes";
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function Navigator(): ReactElement {
+  const { dark, colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const recordLastRoute = useLastRouteRecorder();
+  const baseTheme = dark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      theme={{
+        ...baseTheme,
+        colors: { ...baseTheme.colors, background: colors.background },
+      }}
+      documentTitle={{ enabled: false }}
+      onStateChange={recordLastRoute}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? "none" : "default",
+          animationDuration: TRANSITION_MS,
+        }}
+      >
+        <Stack.Screen name="Projects" component={ProjectsScreen} />
+        <Stack.Screen name="Scan" component={ScanScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
