@@ -48,7 +48,7 @@ export default defineConfig([
     ],
   },
   {
-    files: ["index.ts", "{src,dev,modules,benchmarks}/**/*.{ts,tsx}"],
+    files: ["*.ts", "{src,dev,modules,benchmarks}/**/*.{ts,tsx}"],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       "@typescript-eslint/await-thenable": "error",
@@ -84,7 +84,7 @@ export default defineConfig([
       ],
     },
   },
-  restrictImports("index.ts"),
+  restrictImports("*.ts"),
   restrictImports(
     "src/domain/**",
     FRAMEWORK_IMPORTS,

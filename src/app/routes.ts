@@ -11,8 +11,9 @@ export type RouteParams = {
   Projects: undefined;
   Scan: { projectId: string };
   Families: { projectId: string };
-  FamilyDetail: { projectId: string; familyId: string };
-  MoveToFamily: { projectId: string; fileId: string };
+  /** `familyIds` is the list's order, for previous and next. */
+  FamilyDetail: { projectId: string; familyId: string; familyIds?: string[] };
+  MoveToFamily: { projectId: string; familyId: string; fileId: string };
   SkippedFiles: { projectId: string };
   Plan: { projectId: string };
   MoveResult: { projectId: string };

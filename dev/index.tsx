@@ -1,0 +1,10 @@
+// Entry point for the browser preview: the same App, with stand-ins.
+import "@expo/metro-runtime";
+import "./preview/preview.css";
+import { registerRootComponent } from "expo";
+import { createPreview } from "./preview/createPreview";
+import { PreviewRoot } from "./preview/PreviewRoot";
+
+const preview = createPreview();
+
+registerRootComponent(() => <PreviewRoot preview={preview} />);

@@ -1,0 +1,30 @@
+import type { SqliteConnection } from "../../src/infrastructure/database/sqliteConnection";
+
+type ConnectionFault = "stalled" | "failing";
+
+export interface FaultyConnection extends SqliteConnection {
+  /** Statements held by "stalled" continue with the new `fault`. */
+  setFault(fault: ConnectionFault | null): void;
+}
+
+/** Makes every screen's loading and failure states reachable. */
+export function addConnectionFaults(
+  connection: SqliteConnection,
+): FaultyConnection {
+  const stalledStatements: (() => void)[] = [];
+  let currentFault: ConnectionFault | null = null;
+  return {
+    ...connection,
+    async executeStatement(sql, parameters) {
+      while (currentFault === "stalled") {
+        await new Promise<void>((resolve) => stalledStatements.push(resolve));
+      }
+      if (currentFault === "failing") throw new Error('fault is "failing"');
+      return connection.executeStatement(sql, parameters);
+    },
+    setFault(fault) {
+      currentFault = fault;
+      stalledStatements.splice(0).forEach((resume) => resume());
+    },
+  };
+}
