@@ -27,7 +27,7 @@ export function formatIsoDate(timestamp: Timestamp | null): string | null {
 }
 
 /** The score reasons with their points, then the retention reason. */
-export function describeReasons(file: FileEntry, text: AuditText): string {
+function describeReasons(file: FileEntry, text: AuditText): string {
   const descriptions = file.reasons.map((reason) => {
     const sign = reason.points > 0 ? "+" : "";
     return `${text.describeScoreReason(reason)} (${sign}${reason.points})`;

@@ -54,7 +54,7 @@ export const audit: Translation<typeof english> = {
   families: {
     title: "Versionsfamilien",
     description:
-      "Jede Datei mit ihrem ursprünglichen Pfad und den Gründen für ihre Rolle.",
+      "Jede Datei mit ursprünglichem Pfad, Größe, Änderungsdatum und den Gründen für ihre Rolle.",
   },
   otherFiles: {
     title: "Weitere Dateien",
@@ -80,7 +80,7 @@ export const audit: Translation<typeof english> = {
   labels: {
     columns: {
       file: "Datei und SHA-256",
-      sizeAndDate: "Größe in Byte, geändert",
+      sizeAndDate: "Byte, Datum",
       size: "Größe in Byte",
       score: "Punkte",
       reasons: "Gründe",
@@ -99,7 +99,7 @@ export const audit: Translation<typeof english> = {
       staged: "Aussortiert",
     },
     moveStates: {
-      moved: "nach Review verschoben",
+      moved: "verschoben",
       restored: "wiederhergestellt",
       failed: "nicht verschoben",
       restoreBlocked: "Wiederherstellung blockiert",
@@ -112,8 +112,11 @@ export const audit: Translation<typeof english> = {
       low: "niedrige Sicherheit",
     },
     userEdited: "manuell geändert",
+    keptBecause: "behalten:",
+    supersededByKeep: "durch behaltene ersetzt",
+    supersededBy: "ersetzt durch",
     suggestedKeep: "Vorschlag von Sheaf",
-    userChoice: "Manuell gewählt",
+    userChoice: "Rolle manuell gewählt",
     removedSubject: "Nicht mehr im Projekt",
     corrections: {
       setKeep: "Zum Behalten gewählt",

@@ -51,7 +51,7 @@ export const audit = {
   families: {
     title: "Version families",
     description:
-      "Each file under its original path, with the reasons for its role.",
+      "Each file with its original path, size, modified date and the reasons for its role.",
   },
   otherFiles: {
     title: "Other files",
@@ -77,7 +77,7 @@ export const audit = {
   labels: {
     columns: {
       file: "File and SHA-256",
-      sizeAndDate: "Size in bytes, modified",
+      sizeAndDate: "Bytes, date",
       size: "Size in bytes",
       score: "Score",
       reasons: "Reasons",
@@ -109,8 +109,11 @@ export const audit = {
       low: "low confidence",
     },
     userEdited: "changed by the user",
-    suggestedKeep: "Suggested by Sheaf",
-    userChoice: "Chosen by the user",
+    keptBecause: "kept:",
+    supersededByKeep: "superseded by the keep",
+    supersededBy: "superseded by",
+    suggestedKeep: "Sheaf suggested keeping it",
+    userChoice: "role set by the user",
     removedSubject: "No longer in the project",
     corrections: {
       setKeep: "Set as keep",

@@ -53,7 +53,8 @@ export const audit: Translation<typeof english> = {
   pageNumber: "Página {{pageNumber}} de {{pageCount}}",
   families: {
     title: "Familias de versiones",
-    description: "Cada archivo con su ruta original y los motivos de su papel.",
+    description:
+      "Cada archivo con su ruta original, tamaño, fecha de modificación y los motivos de su papel.",
   },
   otherFiles: {
     title: "Otros archivos",
@@ -79,7 +80,7 @@ export const audit: Translation<typeof english> = {
   labels: {
     columns: {
       file: "Archivo y SHA-256",
-      sizeAndDate: "Bytes, modificado",
+      sizeAndDate: "Bytes, fecha",
       size: "Bytes",
       score: "Puntos",
       reasons: "Motivos",
@@ -111,8 +112,11 @@ export const audit: Translation<typeof english> = {
       low: "confianza baja",
     },
     userEdited: "cambiada por el usuario",
-    suggestedKeep: "Sugerido por Sheaf",
-    userChoice: "Elegido por el usuario",
+    keptBecause: "se conserva:",
+    supersededByKeep: "sustituido por el conservado",
+    supersededBy: "sustituido por",
+    suggestedKeep: "Sheaf sugirió conservarlo",
+    userChoice: "papel elegido por el usuario",
     removedSubject: "Ya no está en el proyecto",
     corrections: {
       setKeep: "Elegido para conservar",

@@ -29,7 +29,7 @@ export const audit: Translation<typeof english> = {
   notes: {
     roles: {
       label: "Familles et rôles",
-      text: "Une famille réunit des fichiers qui semblent être les versions d’un document. Les fichiers « Conserver » et « Conserver aussi » restent en place. Un fichier « Écarté » est remplacé par un fichier conservé, et reste en « déplacement prévu » tant qu’il n’a pas été déplacé.",
+      text: "Une famille réunit des fichiers qui semblent être les versions d’un document. Les fichiers « Garder » et « Garder aussi » restent en place. Un fichier « Écarté » est remplacé par un fichier conservé, et reste en « déplacement prévu » tant qu’il n’a pas été déplacé.",
     },
     review: {
       label: "Le dossier Review",
@@ -54,7 +54,7 @@ export const audit: Translation<typeof english> = {
   families: {
     title: "Familles de versions",
     description:
-      "Chaque fichier avec son chemin d’origine et les motifs de son rôle.",
+      "Chaque fichier avec son chemin d’origine, sa taille, sa date de modification et les motifs de son rôle.",
   },
   otherFiles: {
     title: "Autres fichiers",
@@ -80,7 +80,7 @@ export const audit: Translation<typeof english> = {
   labels: {
     columns: {
       file: "Fichier et SHA-256",
-      sizeAndDate: "Taille (octets), modifié",
+      sizeAndDate: "Octets, date",
       size: "Taille (octets)",
       score: "Score",
       reasons: "Motifs",
@@ -94,8 +94,8 @@ export const audit: Translation<typeof english> = {
       reason: "Motif",
     },
     roles: {
-      keep: "Conserver",
-      "also-keep": "Conserver aussi",
+      keep: "Garder",
+      "also-keep": "Garder aussi",
       staged: "Écarté",
     },
     moveStates: {
@@ -112,8 +112,11 @@ export const audit: Translation<typeof english> = {
       low: "confiance faible",
     },
     userEdited: "modifiée par l’utilisateur",
-    suggestedKeep: "Suggéré par Sheaf",
-    userChoice: "Choix de l’utilisateur",
+    keptBecause: "conservé :",
+    supersededByKeep: "remplacé par le conservé",
+    supersededBy: "remplacé par",
+    suggestedKeep: "suggestion de Sheaf",
+    userChoice: "rôle choisi par l’utilisateur",
     removedSubject: "N’est plus dans le projet",
     corrections: {
       setKeep: "Choisi pour être conservé",

@@ -1,10 +1,11 @@
 import memoize from "lodash/memoize";
 import {
   type AuditFamily,
+  getFilePath,
   getLatestMoveRecord,
   sortMembers,
 } from "../../../domain/audit/audit";
-import { describeReasons } from "../../../domain/audit/fileRows";
+
 import { formatLocalDate } from "../../../domain/audit/localTime";
 import type { Paragraph, Row, Table } from "../../../domain/audit/report";
 import type { Family } from "../../../domain/model/family";
@@ -54,19 +55,33 @@ function createStatusCell(
 }
 
 function createReasonsCell(
-  { text, labels }: ReportContext,
+  { audit, text, labels, formatter }: ReportContext,
   family: Family,
   file: FileEntry,
 ): Paragraph[] {
-  const cell: Paragraph[] = [];
+  const cell = file.reasons.map((reason) =>
+    createParagraph(
+      `${formatter.formatPoints(reason.points)} ${text.describeScoreReason(reason)}`,
+      "detail",
+    ),
+  );
+  const notes: string[] = [];
+  if (file.retentionReason !== null) {
+    notes.push(
+      `${labels.keptBecause} ${text.describeRetentionReason(file.retentionReason)}`,
+    );
+  }
+  const supersedingPath = getFilePath(audit, file.supersededByFileId);
+  if (file.supersededByFileId === family.keepFileId) {
+    notes.push(labels.supersededByKeep);
+  } else if (supersedingPath !== null) {
+    notes.push(`${labels.supersededBy} ${supersedingPath}`);
+  }
   if (family.userEdited && file.id === family.suggestedKeepFileId) {
-    cell.push(createParagraph(labels.suggestedKeep, "detail", "info"));
+    notes.push(labels.suggestedKeep);
   }
-  if (file.choice?.role) {
-    cell.push(createParagraph(labels.userChoice, "detail", "info"));
-  }
-  const reasons = describeReasons(file, text);
-  if (reasons !== "") cell.push(createParagraph(reasons, "detail"));
+  if (file.choice?.role) notes.push(labels.userChoice);
+  for (const note of notes) cell.push(createParagraph(note, "detail", "info"));
   return cell;
 }
 
@@ -131,10 +146,10 @@ export function createFamiliesTable(
     title: t("audit.families.title"),
     description: t("audit.families.description"),
     columns: [
-      createColumn(columns.file, 0.465),
-      createColumn(columns.sizeAndDate, 0.125, "right"),
-      createColumn(columns.score, 0.075, "right"),
-      createColumn(columns.reasons, 0.185),
+      createColumn(columns.file, 0.455),
+      createColumn(columns.sizeAndDate, 0.12, "right"),
+      createColumn(columns.score, 0.073, "right"),
+      createColumn(columns.reasons, 0.202),
       createColumn(columns.status, 0.15),
     ],
     rows: generateFamilyRows(context, families),
@@ -154,8 +169,8 @@ export function createOtherFilesTable(
     title: t("audit.otherFiles.title"),
     description: t("audit.otherFiles.description"),
     columns: [
-      createColumn(columns.file, 0.725),
-      createColumn(columns.sizeAndDate, 0.125, "right"),
+      createColumn(columns.file, 0.73),
+      createColumn(columns.sizeAndDate, 0.12, "right"),
       createColumn(columns.status, 0.15),
     ],
     rows: generateOtherFileRows(context, families),

@@ -28,24 +28,22 @@ function* generateRows({
       previousBatchId = record.batchId;
     }
     const { state, error } = record;
-    const resultCell = [
-      createParagraph(
-        labels.moveStates[state],
-        "strong",
-        MOVE_STATE_TONES[state],
-      ),
+    const pathsCell = [
+      createParagraph(record.fromPath),
+      createParagraph(record.toPath, "body", "neutral"),
+      createParagraph(record.sha256, "hash"),
     ];
-    if (error)
-      resultCell.push(createParagraph(describeMoveError(t, error), "detail"));
+    const tone = MOVE_STATE_TONES[state];
+    if (error) {
+      pathsCell.push(
+        createParagraph(describeMoveError(t, error), "detail", tone),
+      );
+    }
     const cells = [
       createTimeCell(record.at),
-      [
-        createParagraph(record.fromPath),
-        createParagraph(record.toPath),
-        createParagraph(record.sha256, "hash"),
-      ],
+      pathsCell,
       [createParagraph(formatter.formatCount(record.sizeBytes))],
-      resultCell,
+      [createParagraph(labels.moveStates[state], "strong", tone)],
     ];
     yield { kind: "cells", cells };
   }
@@ -62,9 +60,9 @@ export function createHistoryTable(context: ReportContext): Table {
     description: t("audit.history.description"),
     columns: [
       createColumn(columns.time, 0.175),
-      createColumn(columns.paths, 0.505),
+      createColumn(columns.paths, 0.52),
       createColumn(columns.size, 0.125, "right"),
-      createColumn(columns.result, 0.195),
+      createColumn(columns.result, 0.18),
     ],
     rows: generateRows(context),
     rowCount: audit.moveRecords.length,

@@ -19,8 +19,7 @@ const RESERVED_BYTES = new Set(
   Array.from("()\\\r\n", (character) => character.charCodeAt(0)),
 );
 
-// A literal string is half as long as a hexadecimal one, which halves the time
-// spent on compression.
+// A literal string is half as long as a hexadecimal one.
 function encodeByte(byte: number): string {
   return byte > 127 || RESERVED_BYTES.has(byte)
     ? `\\${byte.toString(8).padStart(3, "0")}`

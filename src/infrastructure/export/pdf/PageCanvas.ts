@@ -19,7 +19,7 @@ function roundLength(length: number): number {
 
 /**
  * Collects the operators of one content stream, with `y` measured from the top.
- * It repeats no font or colour, because compression time grows with length.
+ * It repeats no font or colour, to keep a report of 2,000 pages small.
  */
 export class PageCanvas {
   private shapeOperators = "";

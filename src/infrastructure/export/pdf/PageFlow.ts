@@ -1,17 +1,20 @@
 import { type PDFDocument, PDFName, type PDFRef } from "@cantoo/pdf-lib";
-import { zlibSync } from "fflate";
+
 import type { Checkpoint } from "../../../application/export/createCheckpoint";
 import type { EmbeddedFont } from "./EmbeddedFont";
 import { FONT_KEYS, PageCanvas } from "./PageCanvas";
 import { CONTENT_BOTTOM, MARGIN, PAGE_HEIGHT, PAGE_WIDTH } from "./pdfTheme";
 
-/** A cursor that runs down the pages. Each page is compressed as it ends. */
+/** A cursor that runs down the pages. */
 export class PageFlow {
   canvas = new PageCanvas();
   y = MARGIN;
   private readonly contentRefs: PDFRef[] = [];
 
-  constructor(private readonly document: PDFDocument) {}
+  constructor(
+    private readonly document: PDFDocument,
+    private readonly isCompressed: boolean,
+  ) {}
 
   getPageNumber(): number {
     return this.contentRefs.length + 1;
@@ -22,10 +25,11 @@ export class PageFlow {
   }
 
   breakPage(): void {
-    // `flateStream` has no level option, and its default is too slow without a JIT.
-    const bytes = zlibSync(this.canvas.serialize(), { level: 1 });
     const { context } = this.document;
-    const stream = context.stream(bytes, { Filter: "FlateDecode" });
+    const bytes = this.canvas.serialize();
+    const stream = this.isCompressed
+      ? context.flateStream(bytes)
+      : context.stream(bytes);
     this.contentRefs.push(context.register(stream));
     this.canvas = new PageCanvas();
     this.y = MARGIN;

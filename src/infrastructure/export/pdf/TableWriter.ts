@@ -1,14 +1,7 @@
 import chunk from "lodash/chunk";
 import type { Paragraph, Row, Table } from "../../../domain/audit/report";
 import type { PageFlow } from "./PageFlow";
-import {
-  CELL_STYLES,
-  COLORS,
-  CONTENT_WIDTH,
-  MARGIN,
-  TEXT_STYLES,
-  TONE_COLORS,
-} from "./pdfTheme";
+import { COLORS, CONTENT_WIDTH, MARGIN, TEXT_STYLES } from "./pdfTheme";
 import { getTextHeight, type TextLine, type Typesetter } from "./Typesetter";
 
 type Cells = TextLine[][];
@@ -17,6 +10,7 @@ type Group = Extract<Row, { kind: "group" }>;
 const PADDING_X = 5;
 const PADDING_Y = 4;
 const TABLE_GAP = 26;
+const RUNNING_TITLE_OFFSET = 16;
 // The title, the header and the first rows stay on one page.
 const MIN_TABLE_HEIGHT = 190;
 // A taller row is drawn in slices, so that any path fits on the pages.
@@ -41,6 +35,7 @@ function sliceRow(cells: Cells): Cells[] {
 export class TableWriter {
   private readonly columnWidths: number[];
   private readonly headerCells: Cells;
+  private readonly runningTitle: TextLine[];
   private group: Group | null = null;
   private isGroupDrawn = false;
 
@@ -52,6 +47,11 @@ export class TableWriter {
   ) {
     this.columnWidths = table.columns.map(({ widthRatio }) =>
       Math.round(widthRatio * CONTENT_WIDTH),
+    );
+    this.runningTitle = typesetter.wrapText(
+      `${table.title} · ${continuedLabel}`,
+      TEXT_STYLES.columnTitle,
+      CONTENT_WIDTH,
     );
     this.headerCells = table.columns.map(({ title }, index) =>
       typesetter.wrapText(
@@ -103,12 +103,9 @@ export class TableWriter {
 
   private wrapCell(paragraphs: Paragraph[], columnIndex: number): TextLine[] {
     const width = this.getTextWidth(columnIndex);
-    return paragraphs.flatMap(({ text, style, tone }) => {
-      const textStyle = tone
-        ? { ...CELL_STYLES[style], color: TONE_COLORS[tone] }
-        : CELL_STYLES[style];
-      return this.typesetter.wrapText(text, textStyle, width);
-    });
+    return paragraphs.flatMap((paragraph) =>
+      this.typesetter.wrapParagraph(paragraph, width),
+    );
   }
 
   private wrapGroup({ title, detail }: Group): [TextLine[], TextLine[]] {
@@ -130,6 +127,11 @@ export class TableWriter {
     const groupHeight = groupCells ? getRowHeight(groupCells) : 0;
     if (!flow.hasRoom(groupHeight + rowHeight)) {
       flow.breakPage();
+      flow.canvas.drawText(
+        this.runningTitle,
+        MARGIN,
+        MARGIN - RUNNING_TITLE_OFFSET,
+      );
       this.drawHeader();
       groupCells = group && this.wrapGroup(group);
     }

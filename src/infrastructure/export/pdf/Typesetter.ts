@@ -1,7 +1,8 @@
 import type { PDFDocument } from "@cantoo/pdf-lib";
+import type { Paragraph } from "../../../domain/audit/report";
 import { EmbeddedFont, type GlyphRun } from "./EmbeddedFont";
 import type { FontLoader, FontName } from "./fontLoader";
-import type { TextStyle } from "./pdfTheme";
+import { CELL_STYLES, type TextStyle, TONE_COLORS } from "./pdfTheme";
 
 export interface TextLine {
   runs: GlyphRun[];
@@ -20,12 +21,13 @@ const WORD_PATTERN = new RegExp(
   "gu",
 );
 
-// Longer words, such as hashes, rarely repeat and would only fill the cache.
-const MAX_CACHED_WORD_LENGTH = 24;
+// Longer text, such as a path or a hash, rarely repeats and would only fill a cache.
+const MAX_CACHED_LENGTH = 32;
 
 /** Embeds the fonts, and breaks text into lines of glyphs. */
 export class Typesetter {
   private readonly fonts = new Map<FontName, EmbeddedFont>();
+  private readonly linesByParagraphKey = new Map<string, TextLine[]>();
   private readonly runsByWord = {
     regular: new Map<string, GlyphRun>(),
     semibold: new Map<string, GlyphRun>(),
@@ -74,11 +76,29 @@ export class Typesetter {
     return lines;
   }
 
+  wrapParagraph(
+    { text, style, tone }: Paragraph,
+    maxWidth: number,
+  ): TextLine[] {
+    const key =
+      text.length <= MAX_CACHED_LENGTH
+        ? `${maxWidth} ${style} ${tone} ${text}`
+        : null;
+    const cachedLines = key && this.linesByParagraphKey.get(key);
+    if (cachedLines) return cachedLines;
+    const textStyle = tone
+      ? { ...CELL_STYLES[style], color: TONE_COLORS[tone] }
+      : CELL_STYLES[style];
+    const lines = this.wrapText(text, textStyle, maxWidth);
+    if (key) this.linesByParagraphKey.set(key, lines);
+    return lines;
+  }
+
   private encodeWord(word: string, { weight }: TextStyle): GlyphRun {
     const cachedRun = this.runsByWord[weight].get(word);
     if (cachedRun) return cachedRun;
     const run = this.selectFont(word, weight).encodeText(word);
-    if (word.length <= MAX_CACHED_WORD_LENGTH) {
+    if (word.length <= MAX_CACHED_LENGTH) {
       this.runsByWord[weight].set(word, run);
     }
     return run;

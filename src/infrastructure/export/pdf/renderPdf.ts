@@ -12,6 +12,10 @@ import { CONTENT_BOTTOM, CONTENT_WIDTH, MARGIN, TEXT_STYLES } from "./pdfTheme";
 import { TableWriter } from "./TableWriter";
 import { Typesetter } from "./Typesetter";
 
+// Compression makes a PDF a quarter of the size, but without a JIT it takes
+// three times as long as the layout. A longer report is compressed only in a zip.
+const MAX_COMPRESSED_ROW_COUNT = 6000;
+
 const RIGHT_EDGE = MARGIN + CONTENT_WIDTH;
 const FOOTER_TOP = CONTENT_BOTTOM + 18;
 const FOOTER_TEXT_WIDTH = CONTENT_WIDTH - 100;
@@ -42,7 +46,11 @@ export async function renderPdf(
 ): Promise<Uint8Array> {
   const checkpoint = createCheckpoint(signal);
   const document = await createDocument(report);
-  const flow = new PageFlow(document);
+  const totalRowCount = sumBy(report.tables, (table) => table.rowCount);
+  const flow = new PageFlow(
+    document,
+    totalRowCount <= MAX_COMPRESSED_ROW_COUNT,
+  );
   const typesetter = new Typesetter(document, loadFont);
   await typesetter.embedFont("regular");
   await typesetter.embedFont("semibold");
@@ -58,7 +66,7 @@ export async function renderPdf(
   if (report.tables.length > 0) flow.breakPage();
 
   const tablePageNumbers: number[] = [];
-  const totalRowCount = sumBy(report.tables, (table) => table.rowCount);
+
   let rowCount = 0;
   for (const table of report.tables) {
     const writer = new TableWriter(
