@@ -79,6 +79,7 @@ export const families: Translation<typeof english> = {
     showAll: "Alle Familien anzeigen",
     showSingles_one: "{{count, number}} Einzeldatei anzeigen",
     showSingles_other: "{{count, number}} Einzeldateien anzeigen",
+    onlySingles: "Nur Einzeldateien passen, und die sind ausgeblendet.",
   },
   newFiles: {
     title: "Neue Dateien seit deinen Änderungen",
@@ -125,6 +126,7 @@ export const families: Translation<typeof english> = {
   },
   member: {
     score: "Punkte",
+    select: "{{name}} behalten",
     new: "neu",
     keptByYou: "deine Wahl",
     suggested: "Vorschlag von Sheaf",

@@ -73,6 +73,7 @@ export const families = {
     showAll: "Show all families",
     showSingles_one: "Show {{count, number}} single file",
     showSingles_other: "Show {{count, number}} single files",
+    onlySingles: "Only single files match, and those are hidden.",
   },
   newFiles: {
     title: "New files since your changes",
@@ -119,6 +120,7 @@ export const families = {
   },
   member: {
     score: "score",
+    select: "Keep {{name}}",
     new: "new",
     keptByYou: "your choice",
     suggested: "Sheaf’s suggestion",

@@ -78,6 +78,7 @@ export const families: Translation<typeof english> = {
     showAll: "Mostrar todas las familias",
     showSingles_one: "Mostrar {{count, number}} archivo suelto",
     showSingles_other: "Mostrar {{count, number}} archivos sueltos",
+    onlySingles: "Solo coinciden archivos sueltos, y están ocultos.",
   },
   newFiles: {
     title: "Archivos nuevos desde tus cambios",
@@ -124,6 +125,7 @@ export const families: Translation<typeof english> = {
   },
   member: {
     score: "puntos",
+    select: "Conservar {{name}}",
     new: "nuevo",
     keptByYou: "tu decisión",
     suggested: "sugerencia de Sheaf",

@@ -79,6 +79,8 @@ export const families: Translation<typeof english> = {
     showAll: "Afficher toutes les familles",
     showSingles_one: "Afficher {{count, number}} fichier isolé",
     showSingles_other: "Afficher {{count, number}} fichiers isolés",
+    onlySingles:
+      "Seuls des fichiers isolés correspondent, et ils sont masqués.",
   },
   newFiles: {
     title: "Nouveaux fichiers depuis vos modifications",
@@ -125,6 +127,7 @@ export const families: Translation<typeof english> = {
   },
   member: {
     score: "points",
+    select: "Conserver {{name}}",
     new: "nouveau",
     keptByYou: "votre choix",
     suggested: "suggestion de Sheaf",

@@ -23,8 +23,6 @@ export function useFamilies(projectId: string): UseQueryResult<Family[]> {
   return useQuery({
     queryKey: getFamiliesKey(projectId),
     queryFn: () => listFamilies(services, projectId),
-    // Comparing thousands of families field by field costs more than a render.
-    structuralSharing: false,
   });
 }
 
@@ -38,9 +36,6 @@ export function useFamily(
     queryKey: [...queryKeys.project(projectId), "family", familyId],
     queryFn: () => findFamily(services, familyId),
     placeholderData: keepPreviousData,
-    structuralSharing: false,
-    // Edits change other families too, so a family is read on every visit.
-    gcTime: 0,
   });
 }
 
@@ -59,7 +54,6 @@ export function useCanUndo(projectId: string): boolean {
   const { data } = useQuery({
     queryKey: [...queryKeys.project(projectId), "canUndo"],
     queryFn: () => canUndoEdit(services, projectId),
-    gcTime: 0,
   });
   return data ?? false;
 }

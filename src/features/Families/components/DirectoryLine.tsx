@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "../../../common/components/Icon";
+import { Text } from "../../../common/components/Text";
+import { spacing } from "../../../common/theme/tokens";
+
+export function DirectoryLine({ text }: { text: string }): ReactElement {
+  return (
+    <View style={styles.line}>
+      <View style={styles.icon}>
+        <Icon name="folder-outline" size={16} color="secondary" />
+      </View>
+      <Text variant="detail" color="secondary" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", gap: spacing.xs },
+  icon: { paddingTop: 1 },
+  text: { flexShrink: 1 },
+});
