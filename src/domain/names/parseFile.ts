@@ -1,39 +1,37 @@
 import type { ScannedFile } from "../model/file";
 import { getParentPath } from "../paths";
-import { normalizeText } from "./normalizeText";
-
-const MARKERS = [
-  "draft",
-  "final",
-  "signed",
-  "executed",
-  "approved",
-  "copy",
-  "old",
-];
-const VERSION_PATTERN = /^(?:v|rev)(\d+)$/;
+import { getLiteralStem, getStem } from "./getStem";
+import { getNameSignals, type NameSignals } from "./nameSignals";
+import { parseDirectory, type ParsedDirectory } from "./parseDirectory";
+import { readSegments } from "./readSegments";
+import type { Segment } from "./segment";
+import { splitName, type NameParts } from "./splitName";
 
 export interface ParsedFile<F extends ScannedFile = ScannedFile> {
   file: F;
-  tokens: string[];
-  markers: string[];
-  version: number | null;
-  stemKey: string;
-  documentKey: string;
+  name: NameParts;
+  /** The segments of `name.title`. */
+  segments: Segment[];
+  /** The name without markers, folded, with its tokens separated by spaces. */
+  stem: string;
+  /** See `getLiteralStem`. */
+  literalStem: string;
+  signals: NameSignals;
+  directory: ParsedDirectory;
 }
 
 export function parseFile<F extends ScannedFile>(file: F): ParsedFile<F> {
-  const tokens = normalizeText(file.name).split(" ");
-  const stem = tokens.filter(
-    (token) => !MARKERS.includes(token) && !VERSION_PATTERN.test(token),
-  );
-  const version = tokens.find((token) => VERSION_PATTERN.test(token));
+  const name = splitName(file.name);
+  const segments = readSegments(name.title);
   return {
     file,
-    tokens: stem.slice(0, -1),
-    markers: tokens.filter((token) => MARKERS.includes(token)),
-    version: version ? Number(version.replace(VERSION_PATTERN, "$1")) : null,
-    stemKey: stem.filter((token) => !/^\d+$/.test(token)).join(" "),
-    documentKey: `${getParentPath(file.relativePath)}/${stem.join(" ")}`,
+    name,
+    segments,
+    stem: getStem(segments),
+    literalStem: getLiteralStem(
+      name.title === name.baseName ? segments : readSegments(name.baseName),
+    ),
+    signals: getNameSignals(segments),
+    directory: parseDirectory(getParentPath(file.relativePath)),
   };
 }

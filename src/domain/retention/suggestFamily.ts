@@ -1,15 +1,16 @@
-import orderBy from "lodash/orderBy";
-import sumBy from "lodash/sumBy";
 import type { Confidence } from "../model/family";
-import type { FileAssessment, ScannedFile } from "../model/file";
+import type { FileAssessment, FileRole, ScannedFile } from "../model/file";
 import type { WeightsByMarker } from "../model/memory";
-import type { ScoreReason } from "../model/scoreReason";
+import { getLabel } from "../names/getLabel";
 import type { ParsedFile } from "../names/parseFile";
+import { findDuplicateGroups, findOriginals } from "../scoring/findDuplicates";
 import { getConfidence } from "../scoring/getConfidence";
+import { rankFiles, type ScoredFile } from "../scoring/rankFiles";
+import { planRetention, type Retention } from "./planRetention";
 
 export interface SuggestedMember<F> {
   file: F;
-  /** Equal for members that are versions of one document. */
+  /** Equal for the members of one family that are versions of one document. */
   documentKey: string;
   assessment: FileAssessment;
 }
@@ -23,93 +24,72 @@ export interface FamilySuggestion<F> {
   members: SuggestedMember<F>[];
 }
 
+const SOLE_MEMBER_RETENTION: Retention = {
+  documentKey: "",
+  reason: null,
+  supersededBy: null,
+};
+
+function getRole({ reason, supersededBy }: Retention): FileRole {
+  if (supersededBy) return "staged";
+  return reason ? "also-keep" : "keep";
+}
+
+function assessFile(
+  { member, signals, version, score, reasons }: ScoredFile,
+  retention: Retention,
+  isDuplicate: boolean,
+): FileAssessment {
+  return {
+    tokens: member.stem === "" ? [] : member.stem.split(" "),
+    markers: signals.markers,
+    versionNumber: version?.parts[0] ?? null,
+    versionLabel: version?.label ?? null,
+    isDuplicate,
+    score,
+    reasons,
+    role: getRole(retention),
+    retentionReason: retention.reason,
+    supersededByFileId: retention.supersededBy?.file.id ?? null,
+  };
+}
+
+/** Scores any non-empty set of files as one family, and gives each its default role. */
 export function suggestFamily<F extends ScannedFile>(
   members: ParsedFile<F>[],
   weights: WeightsByMarker,
 ): FamilySuggestion<F> {
-  const highestVersion = members.reduce(
-    (highest, { version }) => Math.max(highest, version ?? -1),
-    -1,
-  );
-  const newestDate = members.reduce(
-    (newest, { file }) => Math.max(newest, file.modifiedAt ?? -1),
-    -1,
-  );
-  const scored = members.map((member) => {
-    const reasons: ScoreReason[] = [];
-    const word = ["signed", "executed", "approved", "final"].find((marker) =>
-      member.markers.includes(marker),
+  const duplicateGroups = findDuplicateGroups(members);
+  const duplicates = new Set(duplicateGroups.flat());
+  const context = { weights, originalsByCopy: findOriginals(duplicateGroups) };
+  const ranked = rankFiles(members, ({ signals }) => signals, context);
+  const keep = ranked[0];
+  const runnerUp = ranked[1];
+  if (!keep)
+    throw new RangeError("members must hold at least one file, received 0");
+
+  const retentions =
+    runnerUp &&
+    planRetention(
+      ranked.map(({ member }) => member),
+      duplicates,
+      context,
     );
-    if (word)
-      reasons.push({
-        signal: "approvalWord",
-        code: "containsWord",
-        word,
-        points: word === "final" ? 25 : 40,
-      });
-    if (member.version === highestVersion)
-      reasons.push({
-        signal: "version",
-        code: "highestVersion",
-        version: `v${highestVersion}`,
-        points: 20,
-      });
-    if (member.file.modifiedAt === newestDate)
-      reasons.push({ signal: "recency", code: "newest", points: 10 });
-    if (member.markers.includes("draft"))
-      reasons.push({
-        signal: "approvalWord",
-        code: "containsWord",
-        word: "draft",
-        points: -15,
-      });
-    for (const marker of member.markers) {
-      const points = weights.get(marker);
-      if (points)
-        reasons.push({
-          signal: "memory",
-          code: "rememberedMarker",
-          marker,
-          points,
-        });
-    }
-    return { ...member, reasons, score: sumBy(reasons, "points") };
-  });
-  const ranked = orderBy(
-    scored,
-    ["score", "file.modifiedAt", "file.sizeBytes", "file.relativePath"],
-    ["desc", "desc", "desc", "asc"],
-  );
-  const [keep, runnerUp] = ranked;
-  if (!keep) throw new RangeError("members must not be empty");
   const scoreLead = runnerUp ? keep.score - runnerUp.score : null;
-  const bestIdsByDocument = new Map<string, string>();
   return {
-    label: keep.tokens.join(" ") || keep.file.name,
+    label: getLabel(keep.member, members),
     confidence: getConfidence(scoreLead),
     scoreLead,
-    members: ranked.map((member) => {
-      const supersededByFileId =
-        bestIdsByDocument.get(member.documentKey) ?? null;
-      if (supersededByFileId === null)
-        bestIdsByDocument.set(member.documentKey, member.file.id);
-      const retainedRole = member === keep ? "keep" : "also-keep";
-      const role = supersededByFileId === null ? retainedRole : "staged";
+    members: ranked.map((scored) => {
+      const retention = retentions?.get(scored.member) ?? SOLE_MEMBER_RETENTION;
       return {
-        file: member.file,
-        documentKey: member.documentKey,
-        assessment: {
-          tokens: member.tokens,
-          markers: member.markers,
-          versionNumber: member.version,
-          versionLabel: member.version === null ? null : `v${member.version}`,
-          isDuplicate: false,
-          score: member.score,
-          reasons: member.reasons,
-          role,
-          retentionReason: role === "also-keep" ? "differentName" : null,
-          supersededByFileId,
-        },
+        file: scored.member.file,
+        documentKey: retention.documentKey,
+        assessment: assessFile(
+          scored,
+          retention,
+          duplicates.has(scored.member),
+        ),
       };
     }),
   };

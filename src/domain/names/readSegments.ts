@@ -1,0 +1,43 @@
+import findLastIndex from "lodash/findLastIndex";
+import { markQualifiers } from "./markQualifiers";
+import { markReviewers } from "./markReviewers";
+import { markTrailingNumbers } from "./markTrailingNumbers";
+import { readDate } from "./readDate";
+import { readNumber, readRoundNumber } from "./readNumber";
+import { readPhrase } from "./readPhrase";
+import type { Segment, Token } from "./segment";
+import { tokenize } from "./tokenize";
+
+function readSegment(
+  tokens: Token[],
+  index: number,
+  token: Token,
+  text: string,
+): Segment {
+  if (token.kind === "number")
+    return readDate(tokens, index) ?? readNumber(tokens, index, text);
+  return (
+    readPhrase(tokens, index) ??
+    readDate(tokens, index) ??
+    readRoundNumber(tokens, index) ??
+    token
+  );
+}
+
+/** Splits `text`, a name in NFKC form without its extension, into segments. */
+export function readSegments(text: string): Segment[] {
+  const tokens = tokenize(text);
+  const segments: Segment[] = [];
+  let offset = 0;
+  tokens.forEach((token, index) => {
+    if (token.start < offset) return;
+    const segment = readSegment(tokens, index, token, text);
+    segments.push(segment);
+    offset = segment.end;
+  });
+  markReviewers(segments);
+  const lastWordIndex = findLastIndex(segments, ({ kind }) => kind === "word");
+  markQualifiers(segments, lastWordIndex);
+  markTrailingNumbers(segments, lastWordIndex);
+  return segments;
+}

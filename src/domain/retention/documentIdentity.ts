@@ -1,0 +1,98 @@
+import type { RetentionReason } from "../model/file";
+import type { ParsedFile } from "../names/parseFile";
+import type { NameDate } from "../names/segment";
+import { isRevisionDate, isRevisionNumber } from "./revisionEvidence";
+
+/** Files are versions of one document when all of these are equal. */
+export interface DocumentIdentity {
+  directory: string;
+  numbers: string;
+  dates: string;
+  format: string;
+  words: string;
+  reviewer: string;
+}
+
+export interface IdentifiedFile {
+  member: ParsedFile;
+  identity: DocumentIdentity;
+  /** The date that tells revisions apart, if the name has one. */
+  revisionDate: NameDate | null;
+}
+
+export function formatDate({ readings }: NameDate): string {
+  return `${readings.join()};`;
+}
+
+/** Reads the identity from the path alone, so equal content cannot join two documents. */
+export function identifyFile(member: ParsedFile): IdentifiedFile {
+  const { directory, name, segments } = member;
+  const identity: DocumentIdentity = {
+    directory: directory.key,
+    numbers: "",
+    dates: "",
+    format: name.format.key,
+    // A name such as "---" has no segments and is its own document.
+    words: segments.length === 0 ? name.title : "",
+    reviewer: name.conflictSuffix,
+  };
+  let revisionDate: NameDate | null = null;
+  for (const segment of segments) {
+    switch (segment.kind) {
+      case "word":
+      case "qualifier":
+        identity.words += segment.text;
+        break;
+      case "number":
+        identity.numbers += `${segment.text}@${identity.words.length};`;
+        break;
+      case "trailingNumber":
+        if (!isRevisionNumber(member, segment))
+          identity.numbers += `${segment.text}@${identity.words.length};`;
+        break;
+      case "counter":
+        if (!isRevisionNumber(member, segment))
+          identity.numbers += `(${segment.text});`;
+        break;
+      case "date":
+        if (isRevisionDate(member, segment)) revisionDate = segment.date;
+        else identity.dates += formatDate(segment.date);
+        break;
+      case "version":
+        // The first version of "API v2 guide v1" is the subject's, not the file's.
+        if (segment.version !== member.signals.version)
+          identity.numbers += `${segment.text};`;
+        break;
+      case "marker":
+        // A clean spreadsheet is derived from raw data, which it does not replace.
+        if (segment.marker === "clean" && name.format.family === "spreadsheet")
+          identity.words += segment.text;
+        break;
+      case "reviewer":
+        identity.reviewer += segment.text;
+        break;
+    }
+  }
+  return { member, identity, revisionDate };
+}
+
+/** `dates` defaults to the identity's own. No field but `directory` can hold a "/". */
+export function getDocumentKey(
+  identity: DocumentIdentity,
+  dates = identity.dates,
+): string {
+  const { directory, numbers, format, words, reviewer } = identity;
+  return `${directory}/${words}${reviewer}/${numbers}/${dates}/${format}`;
+}
+
+/** The first difference between two documents. */
+export function getDifference(
+  first: DocumentIdentity,
+  second: DocumentIdentity,
+): RetentionReason {
+  if (first.directory !== second.directory) return "differentDirectory";
+  if (first.numbers !== second.numbers) return "differentNumber";
+  if (first.dates !== second.dates) return "differentDate";
+  if (first.format !== second.format) return "differentFormat";
+  return first.words === second.words ? "reviewerCopy" : "differentName";
+}
