@@ -31,6 +31,12 @@ export const SAMPLES: Sample[] = [
     createFiles: () => generateFiles(20_000, 1),
   },
   {
+    name: "Slow drive",
+    description: "Slow enough to watch the scan and cancel it",
+    createFiles: () => generateFiles(248, 3),
+    delayMs: 600,
+  },
+  {
     name: "Whole backup",
     description: "Over the limit",
     createFiles: () => generateFiles(20_500, 2),

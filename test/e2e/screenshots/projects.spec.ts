@@ -17,3 +17,55 @@ test("Android hint", async ({ app }) => {
   await app.waitForText(app.t("projects.pickerHint.title"));
   await app.captureState("projects-android-hint");
 });
+
+test("free project in progress, menu and rename", async ({ app }) => {
+  await app.scanSample("Contracts");
+  await app.pressButton(app.t("common.back"));
+  await app.pressButton(app.t("projects.newProject"));
+  await app.waitForText(app.t("projects.freeInProgress.title"));
+  await app.captureState("projects-free-in-progress");
+  await app.pressButton(app.t("common.close"));
+  await app.pressButton(app.t("projects.actionsFor", { name: "Contracts" }));
+  await app.captureState("projects-menu");
+  await app.pressButton(app.t("projects.menu.rename"));
+  await app.captureState("projects-rename");
+  await app.getControl("textbox", app.t("projects.rename.field")).fill(" ");
+  await app.pressButton(app.t("common.save"));
+  await app.waitForText(app.t("errors.invalidProjectName"));
+  await app.captureState("projects-rename-error");
+});
+
+test("pick the folder again", async ({ app }) => {
+  await app.scanSample("Contracts");
+  await app.runPreviewControl("Revoke access");
+  await app.pressButton(app.t("common.back"));
+  await app.pressButton(app.t("projects.actionsFor", { name: "Contracts" }));
+  await app.pressButton(new RegExp(`^${app.t("common.scanAgain")}`));
+  await app.waitForText(
+    app.t("projects.pickAgain.title", { directoryName: "Contracts" }),
+  );
+  await app.captureState("pick-again-prompt");
+  await app.pressButton(app.t("projects.pickAgain.choose"));
+  await app.pickSample("Recipes");
+  await app.waitForText(app.t("projects.pickAgain.mismatchTitle"));
+  await app.captureState("pick-again-different");
+  await app.runPreviewControl("Database stalls");
+  await app.pressButton(app.t("projects.pickAgain.choose"));
+  await app.pickSample("Recipes");
+  await app.captureState("pick-again-checking");
+  await app.runPreviewControl("Database works");
+  await app.pressButton(app.t("projects.pickAgain.decline"));
+  await app.waitForText(app.t("scan.outcomes.accessLost"));
+  await app.captureState("scan-access-lost");
+});
+
+test("loading and failure", async ({ app }) => {
+  await app.waitForText(app.t("projects.empty.title"));
+  await app.runPreviewControl("Database stalls");
+  await app.runPreviewControl("Relaunch");
+  await app.getControl("progressbar", app.t("common.loading")).waitFor();
+  await app.captureState("projects-loading");
+  await app.runPreviewControl("Database fails");
+  await app.waitForText(app.t("common.failureTitle"));
+  await app.captureState("projects-failure");
+});

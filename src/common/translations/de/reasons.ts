@@ -32,6 +32,7 @@ export const reasons: Translation<typeof english> = {
     notDownloaded: "{{path}} ist nicht heruntergeladen",
     unreadable: "{{path}} konnte nicht gelesen werden",
     targetOccupied: "{{path}} ist schon belegt",
+    nameChanged: "der Speicher hat sie in {{path}} umbenannt",
     nameTooLong: "der Name ist zu lang für eine Nummer",
     readOnly: "der Ordner ist schreibgeschützt",
     storageFull: "der Speicher ist voll",

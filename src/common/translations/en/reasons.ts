@@ -28,6 +28,7 @@ export const reasons = {
     notDownloaded: "{{path}} is not downloaded",
     unreadable: "{{path}} could not be read",
     targetOccupied: "{{path}} is already taken",
+    nameChanged: "the storage renamed it to {{path}}",
     nameTooLong: "the name is too long to number",
     readOnly: "the folder is read-only",
     storageFull: "the storage is full",

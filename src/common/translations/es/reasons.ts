@@ -31,6 +31,7 @@ export const reasons: Translation<typeof english> = {
     notDownloaded: "{{path}} no está descargado",
     unreadable: "no se pudo leer {{path}}",
     targetOccupied: "{{path}} ya está ocupado",
+    nameChanged: "el almacenamiento lo renombró como {{path}}",
     nameTooLong: "el nombre es demasiado largo para numerarlo",
     readOnly: "la carpeta es de solo lectura",
     storageFull: "el almacenamiento está lleno",

@@ -31,6 +31,7 @@ export const reasons: Translation<typeof english> = {
     notDownloaded: "{{path}} n’est pas téléchargé",
     unreadable: "{{path}} n’a pas pu être lu",
     targetOccupied: "{{path}} est déjà pris",
+    nameChanged: "le stockage l’a renommé en {{path}}",
     nameTooLong: "le nom est trop long pour être numéroté",
     readOnly: "le dossier est en lecture seule",
     storageFull: "le stockage est plein",
