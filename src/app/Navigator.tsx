@@ -8,6 +8,10 @@ import type { ReactElement } from "react";
 import { useTheme } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 import { TRANSITION_MS } from "../common/theme/tokens";
+import { FamiliesScreen } from "../features/Families/screens/FamiliesScreen";
+import { FamilyDetailScreen } from "../features/Families/screens/FamilyDetailScreen";
+import { MoveToFamilyScreen } from "../features/Families/screens/MoveToFamilyScreen";
+import { SkippedFilesScreen } from "../features/Families/screens/SkippedFilesScreen";
 import { useLastRouteRecorder } from "../features/Projects/hooks/useLastRoute";
 import { ProjectsScreen } from "../features/Projects/screens/ProjectsScreen";
 import { ScanScreen } from "../features/Scan/screens/ScanScreen";
@@ -38,6 +42,10 @@ export function Navigator(): ReactElement {
       >
         <Stack.Screen name="Projects" component={ProjectsScreen} />
         <Stack.Screen name="Scan" component={ScanScreen} />
+        <Stack.Screen name="Families" component={FamiliesScreen} />
+        <Stack.Screen name="FamilyDetail" component={FamilyDetailScreen} />
+        <Stack.Screen name="MoveToFamily" component={MoveToFamilyScreen} />
+        <Stack.Screen name="SkippedFiles" component={SkippedFilesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
