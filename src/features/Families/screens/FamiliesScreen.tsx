@@ -49,7 +49,7 @@ export function FamiliesScreen({
       {hasFilters && <FamilyFilters list={list} />}
     </View>
   );
-  const footer = totals.familyCount > 0 && !isSearching && (
+  const footer = families && !isSearching && (
     <Button
       label={t("families.buildPlan")}
       trailingIcon="arrow-right"
