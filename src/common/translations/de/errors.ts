@@ -23,6 +23,18 @@ export const errors: Translation<typeof english> = {
   timeout:
     "Der Ordner hat zu lange nicht geantwortet. Deine Dateien sind sicher. Versuche es gleich noch einmal.",
   cancelled: "Abgebrochen. Nichts wurde geändert.",
+  storeUnreachable:
+    "Der Store ist nicht erreichbar. Prüfe deine Verbindung und versuche es erneut.",
+  storeTimeout:
+    "Der Store braucht zu lange. Versuche es erneut. Hast du schon bezahlt, wird Pro von selbst freigeschaltet.",
+  billingUnavailable:
+    "Der Store kann auf diesem Telefon keine Zahlung annehmen. Prüfe Konto, Zahlungsmethode und Kaufbeschränkungen.",
+  productUnavailable:
+    "Der Store bietet Sheaf Pro gerade nicht an. Versuche es später erneut.",
+  purchaseRefused:
+    "Der Store hat den Kauf abgelehnt. Prüfe deine Zahlungsmethode und versuche es erneut.",
+  entitlementNotSaved:
+    "Dein Kauf ist sicher, ließ sich aber nicht speichern. Tippe auf „Käufe wiederherstellen“. Du zahlst nicht doppelt.",
   projectNotFound:
     "Dieses Projekt wurde entfernt. Seine Dateien blieben unberührt.",
   invalidProjectName: "Gib einen Namen für das Projekt ein.",

@@ -21,6 +21,18 @@ export const errors = {
   timeout:
     "The folder took too long to answer. Your files are safe. Try again in a moment.",
   cancelled: "Cancelled. Nothing was changed.",
+  storeUnreachable:
+    "The store could not be reached. Check your connection, then try again.",
+  storeTimeout:
+    "The store is taking too long. Try again. If you have already paid, Pro unlocks by itself.",
+  billingUnavailable:
+    "The store cannot take a payment on this phone. Check your store account, payment method and purchase restrictions.",
+  productUnavailable:
+    "The store does not offer Sheaf Pro right now. Try again later.",
+  purchaseRefused:
+    "The store refused the purchase. Check your payment method, then try again.",
+  entitlementNotSaved:
+    "Your purchase is safe, but this phone could not save it. Tap Restore purchases; you will not pay twice.",
   projectNotFound: "This project has been removed. Its files were not touched.",
   invalidProjectName: "Enter a name for the project.",
   tooManyFiles:

@@ -23,6 +23,18 @@ export const errors: Translation<typeof english> = {
   timeout:
     "La carpeta tardó demasiado en responder. Tus archivos están a salvo. Reinténtalo en un momento.",
   cancelled: "Cancelado. No se ha cambiado nada.",
+  storeUnreachable:
+    "No se pudo conectar con la tienda. Comprueba tu conexión y reinténtalo.",
+  storeTimeout:
+    "La tienda tarda demasiado. Reinténtalo. Si ya has pagado, Pro se desbloqueará solo.",
+  billingUnavailable:
+    "La tienda no puede cobrar en este teléfono. Revisa tu cuenta, el método de pago y las restricciones de compra.",
+  productUnavailable:
+    "La tienda no ofrece Sheaf Pro en este momento. Inténtalo más tarde.",
+  purchaseRefused:
+    "La tienda rechazó la compra. Revisa tu método de pago y reinténtalo.",
+  entitlementNotSaved:
+    "Tu compra está a salvo, pero este teléfono no pudo guardarla. Toca Restaurar compras; no pagarás dos veces.",
   projectNotFound:
     "Este proyecto se ha quitado. Sus archivos no se han tocado.",
   invalidProjectName: "Escribe un nombre para el proyecto.",

@@ -23,6 +23,18 @@ export const errors: Translation<typeof english> = {
   timeout:
     "Le dossier a mis trop de temps à répondre. Vos fichiers sont intacts. Réessayez dans un instant.",
   cancelled: "Annulé. Rien n’a été modifié.",
+  storeUnreachable:
+    "La boutique est injoignable. Vérifiez votre connexion, puis réessayez.",
+  storeTimeout:
+    "La boutique tarde à répondre. Réessayez. Si vous avez déjà payé, Pro se débloquera tout seul.",
+  billingUnavailable:
+    "La boutique ne peut pas accepter de paiement sur ce téléphone. Vérifiez votre compte, votre moyen de paiement et les restrictions d’achat.",
+  productUnavailable:
+    "La boutique ne propose pas Sheaf Pro pour le moment. Réessayez plus tard.",
+  purchaseRefused:
+    "La boutique a refusé l’achat. Vérifiez votre moyen de paiement, puis réessayez.",
+  entitlementNotSaved:
+    "Votre achat est valide, mais ce téléphone n’a pas pu l’enregistrer. Touchez Restaurer les achats ; vous ne paierez pas deux fois.",
   projectNotFound:
     "Ce projet a été retiré. Ses fichiers n’ont pas été touchés.",
   invalidProjectName: "Saisissez un nom pour le projet.",
