@@ -15,6 +15,8 @@ import { SkippedFilesScreen } from "../features/Families/screens/SkippedFilesScr
 import { useLastRouteRecorder } from "../features/Projects/hooks/useLastRoute";
 import { ProjectsScreen } from "../features/Projects/screens/ProjectsScreen";
 import { ScanScreen } from "../features/Scan/screens/ScanScreen";
+import { SettingsScreen } from "../features/Settings/screens/SettingsScreen";
+import { UpgradeScreen } from "../features/Upgrade/screens/UpgradeScreen";
 import type { RouteParams } from "./routes";
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -46,6 +48,14 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="FamilyDetail" component={FamilyDetailScreen} />
         <Stack.Screen name="MoveToFamily" component={MoveToFamilyScreen} />
         <Stack.Screen name="SkippedFiles" component={SkippedFilesScreen} />
+        <Stack.Screen
+          name="Upgrade"
+          component={UpgradeScreen}
+          options={{
+            animation: isMotionReduced ? "none" : "slide_from_bottom",
+          }}
+        />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
