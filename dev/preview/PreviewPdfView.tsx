@@ -1,4 +1,10 @@
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import type { PDFDocumentProxy } from "unpdf/pdfjs";
 import type { PdfViewProps } from "../../src/application/ports/export";
@@ -38,7 +44,7 @@ function Page({ pdf, pageNumber, width }: PageProps): ReactElement {
   return (
     <canvas
       ref={canvasRef}
-      style={{ width, height, marginBottom: PAGE_GAP, objectFit: "contain" }}
+      style={{ width, height, marginTop: PAGE_GAP, objectFit: "contain" }}
     />
   );
 }
@@ -54,12 +60,18 @@ export function PreviewPdfView({
   const [width, setWidth] = useState(0);
   const rowHeight = width * A4_HEIGHT_RATIO + PAGE_GAP;
 
+  const handleLoad = useEffectEvent((loadedPdf: PDFDocumentProxy) => {
+    setPdf(loadedPdf);
+    onPageChange(1, loadedPdf.numPages);
+  });
+  const handleError = useEffectEvent(onError);
+
   useEffect(() => {
-    loadDocument(uri).then((loadedPdf) => {
-      setPdf(loadedPdf);
-      onPageChange(1, loadedPdf.numPages);
-    }, onError);
-  }, [uri, onPageChange, onError]);
+    loadDocument(uri).then(
+      (loadedPdf) => handleLoad(loadedPdf),
+      () => handleError(),
+    );
+  }, [uri]);
 
   return (
     <View

@@ -3,7 +3,7 @@ import type { Project } from "../../domain/model/project";
 import { willUseFreeProject } from "../entitlement/gates";
 import type { Ports } from "../ports";
 import { getProject } from "../projects/getProject";
-import { listProjectExports } from "./listExports";
+import { listProjectExports } from "./listProjectExports";
 
 export interface ExportOverview {
   project: Project;

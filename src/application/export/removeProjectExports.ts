@@ -1,5 +1,5 @@
 import type { Ports } from "../ports";
-import { listProjectExports } from "./listExports";
+import { listProjectExports } from "./listProjectExports";
 import { removeUnrecordedExports } from "./removeUnrecordedExports";
 
 /** Also removes the batch exports that include the project, and any preview. */

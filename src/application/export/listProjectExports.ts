@@ -9,9 +9,3 @@ export async function listProjectExports(
   const records = await ports.database.exportRecords.listAll();
   return records.filter((record) => record.projectIds.includes(projectId));
 }
-
-/** The exports of several projects. Newest first. */
-export async function listBatchExports(ports: Ports): Promise<ExportRecord[]> {
-  const records = await ports.database.exportRecords.listAll();
-  return records.filter((record) => record.projectIds.length > 1);
-}

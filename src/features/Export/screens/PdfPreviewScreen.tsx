@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "../../../app/routes";
+import { AppBar } from "../../../common/components/AppBar";
+import { Screen } from "../../../common/components/Screen";
+import { PdfPages } from "../components/PdfPages";
+import { ProjectPdf } from "../components/ProjectPdf";
+
+export function PdfPreviewScreen({
+  route: { params },
+}: ScreenProps<"PdfPreview">): ReactElement {
+  const { t } = useTranslation();
+  const title =
+    params.kind === "saved" ? params.name : t("export.preview.title");
+  return (
+    <Screen header={<AppBar title={title} />}>
+      {params.kind === "saved" ? (
+        <PdfPages uri={params.uri} />
+      ) : (
+        <ProjectPdf projectId={params.projectId} />
+      )}
+    </Screen>
+  );
+}
