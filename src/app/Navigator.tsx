@@ -8,6 +8,9 @@ import type { ReactElement } from "react";
 import { useTheme } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 import { TRANSITION_MS } from "../common/theme/tokens";
+import { BatchExportScreen } from "../features/Export/screens/BatchExportScreen";
+import { ExportScreen } from "../features/Export/screens/ExportScreen";
+import { PdfPreviewScreen } from "../features/Export/screens/PdfPreviewScreen";
 import { FamiliesScreen } from "../features/Families/screens/FamiliesScreen";
 import { FamilyDetailScreen } from "../features/Families/screens/FamilyDetailScreen";
 import { MoveToFamilyScreen } from "../features/Families/screens/MoveToFamilyScreen";
@@ -48,6 +51,9 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="FamilyDetail" component={FamilyDetailScreen} />
         <Stack.Screen name="MoveToFamily" component={MoveToFamilyScreen} />
         <Stack.Screen name="SkippedFiles" component={SkippedFilesScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="BatchExport" component={BatchExportScreen} />
+        <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
         <Stack.Screen
           name="Upgrade"
           component={UpgradeScreen}
