@@ -9,10 +9,7 @@ import {
 import { createFakeAndroidModule } from "../fakes/native/fakeAndroidModule";
 import { createFakeIosModule } from "../fakes/native/fakeIosModule";
 import type { FakeNativeModule } from "../fakes/native/fakeNativeModule";
-import {
-  createTemporaryDirectory,
-  readContentsByPath,
-} from "./temporaryDirectory";
+import { createDiskDirectory, readContentsByPath } from "./diskDirectory";
 
 /** Its picker returns a directory named Contracts. */
 export interface Fixture {
@@ -50,7 +47,7 @@ export const FIXTURE_FACTORIES: Record<string, (paths: string[]) => Fixture> = {
     return createMemoryFixture(access, access.addDirectory("Contracts", paths));
   },
   "Node adapter": (paths) => {
-    const rootPath = createTemporaryDirectory(paths);
+    const rootPath = createDiskDirectory(paths);
     return {
       access: createNodeDirectoryAccess(rootPath),
       readContents: () => readContentsByPath(rootPath),

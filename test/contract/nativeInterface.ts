@@ -115,7 +115,8 @@ export function readKotlinInterface(): NativeInterface {
     moduleName: source.match(/\bName\("(\w+)"\)/)?.[1],
     ...parseNativeFunctions(
       source,
-      /(Async)?Function(?:<\w+>)?\("(\w+)"\)(?: Coroutine)? \{(?:([\w\s:,]*)->)?/g,
+      // A lambda without an arrow compiles only with an explicit return type.
+      /(Async)?Function(?=<|.*\{[\w\s:,]*->)(?:<\w+>)?\("(\w+)"\)(?: Coroutine)? \{([\w\s:,]*(?=->))?/g,
     ),
     records: parseRecords(
       source,

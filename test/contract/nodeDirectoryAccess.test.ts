@@ -3,20 +3,20 @@ import { createHash } from "node:crypto";
 import { readdirSync, statSync, symlinkSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { createNodeDirectoryAccess } from "../../dev/headless/nodeDirectoryAccess";
-import { createTemporaryDirectory } from "./temporaryDirectory";
+import { createDiskDirectory } from "./diskDirectory";
 
 const { signal } = new AbortController();
 // macOS and Windows cannot store a name that is not valid Unicode.
 const testOnLinux = process.platform === "linux" ? test : test.skip;
 
 async function openDirectory(filePaths: string[]) {
-  const rootPath = createTemporaryDirectory(filePaths);
+  const rootPath = createDiskDirectory(filePaths);
   const access = createNodeDirectoryAccess(rootPath);
   return { rootPath, handle: await access.openDirectory(rootPath) };
 }
 
 test("denies a picked path that is not a directory", async () => {
-  const filePath = join(createTemporaryDirectory(["a.txt"]), "a.txt");
+  const filePath = join(createDiskDirectory(["a.txt"]), "a.txt");
 
   await expect(
     createNodeDirectoryAccess(filePath).pickDirectory(),
@@ -54,7 +54,7 @@ test("does not hash the target of a symlink", async () => {
 
 test("does not move a file through a symlinked directory", async () => {
   const { rootPath, handle } = await openDirectory(["a.txt"]);
-  symlinkSync(createTemporaryDirectory([]), join(rootPath, "Review"));
+  symlinkSync(createDiskDirectory([]), join(rootPath, "Review"));
 
   await expect(handle.moveFile("a.txt", "Review")).rejects.toMatchObject({
     code: "notFound",

@@ -1,26 +1,10 @@
-import {
-  mkdirSync,
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  realpathSync,
-  rmSync,
-  writeFileSync,
-} from "node:fs";
-import { tmpdir } from "node:os";
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { dirname, join, relative } from "node:path";
-
-const parentPaths: string[] = [];
-
-afterEach(() => {
-  for (const path of parentPaths.splice(0)) rmSync(path, { recursive: true });
-});
+import { createTemporaryDirectory } from "../support/createTemporaryDirectory";
 
 /** Creates a directory named Contracts. Each file's content is its path. */
-export function createTemporaryDirectory(filePaths: string[]): string {
-  const parentPath = realpathSync(mkdtempSync(join(tmpdir(), "sheaf-")));
-  parentPaths.push(parentPath);
-  const rootPath = join(parentPath, "Contracts");
+export function createDiskDirectory(filePaths: string[]): string {
+  const rootPath = join(createTemporaryDirectory(), "Contracts");
   mkdirSync(rootPath);
   for (const path of filePaths) {
     mkdirSync(dirname(join(rootPath, path)), { recursive: true });
