@@ -26,6 +26,11 @@ async function main(): Promise<void> {
   console.log(auditJson.trimEnd());
 }
 
+// A reader such as `head` may close the pipe before the audit ends.
+process.stdout.on("error", (error: NodeJS.ErrnoException) => {
+  if (error.code !== "EPIPE") throw error;
+});
+
 // `process.exit` would truncate output that a pipe has not yet accepted.
 main().catch((error: unknown) => {
   console.error(describeError(error));

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import type { Ports } from "../../src/application/ports";
 import { createDatabase } from "../../src/infrastructure/database/createDatabase";
+import type { SqliteConnection } from "../../src/infrastructure/database/sqliteConnection";
 import { createFakeBilling, type FakeBilling } from "../fakes/billing";
 import { createFakeDevice, type FakeDevice } from "../fakes/device";
 import {
@@ -17,8 +18,10 @@ export interface TestPorts extends Ports, FakeDevice {
 }
 
 /** A fresh install: fakes for the device, and a migrated in-memory database. */
-export async function createTestPorts(): Promise<TestPorts> {
-  const database = createDatabase(createLibsqlConnection());
+export async function createTestPorts(
+  connection: SqliteConnection = createLibsqlConnection(),
+): Promise<TestPorts> {
+  const database = createDatabase(connection);
   await database.runMigrations();
   return {
     ...createFakeDevice(),

@@ -65,7 +65,7 @@ export async function listTree(
     if (tree.files.length > MAX_SCAN_FILE_COUNT) {
       throw new SheafError(
         "tooManyFiles",
-        `a scan reads at most ${MAX_SCAN_FILE_COUNT} files, found ${tree.files.length} so far`,
+        `file count must be at most ${MAX_SCAN_FILE_COUNT}, found at least ${tree.files.length}; scan a subdirectory instead`,
       );
     }
     onFilesListed(tree.files);

@@ -89,6 +89,7 @@ export async function saveScan(
       historyFileIds,
       createId,
     });
+    await yieldToEventLoop();
     const analysis = analyzeFiles({
       files: changes.trackedFiles,
       previousFamilies,

@@ -1,7 +1,7 @@
 import times from "lodash/times";
 import { yieldToEventLoop } from "./task";
 
-const TIME_SLICE_MS = 50;
+const TIME_SLICE_MS = 40;
 
 /**
  * Calls `callback` for each item, at most `concurrency` at a time, and resolves
@@ -17,13 +17,21 @@ export async function runConcurrently<Item, Result>(
   const results = new Array<Result>(items.length);
   const errors: unknown[] = [];
   let sliceStartedAt = Date.now();
+  // Shared, or each worker would resume in turn and use a time slice of its own.
+  let nextSlice: Promise<void> | null = null;
+
+  async function startNextSlice(): Promise<void> {
+    await yieldToEventLoop();
+    sliceStartedAt = Date.now();
+    nextSlice = null;
+  }
 
   async function runWorker(): Promise<void> {
     for (const [index, item] of queue) {
       // Callbacks that resolve without I/O would otherwise block rendering.
       if (Date.now() - sliceStartedAt > TIME_SLICE_MS) {
-        await yieldToEventLoop();
-        sliceStartedAt = Date.now();
+        nextSlice ??= startNextSlice();
+        await nextSlice;
       }
       if (errors.length > 0) return;
       try {
