@@ -1,3 +1,4 @@
+import sortBy from "lodash/sortBy";
 import { getBaseName, getParentPath, joinPath } from "../../domain/paths";
 import { removeExtension } from "../../domain/plan/suffixedName";
 import type { DirectoryEntry } from "../ports/directoryAccess";
@@ -5,7 +6,11 @@ import type { JournalEntry } from "../ports/repositories/moveJournal";
 import { hashFile } from "../support/hashFile";
 import type { DirectoryIndex } from "./directoryIndex";
 import { isBatchInterruption } from "./moveFailure";
+import { isOnReviewSide } from "./outcome";
 import { getRoute } from "./route";
+
+/** " (1)", " 2", "_3" and the like. */
+const COUNTER_PATTERN = /^[ _(-]*\d[\d ()_-]*$/;
 
 export function isRegularFile(entry: DirectoryEntry | undefined): boolean {
   return entry?.kind === "file" || entry?.kind === "notDownloaded";
@@ -27,8 +32,8 @@ async function findPathByHash(
   return undefined;
 }
 
-/** Paths that a provider can have chosen instead of a path of the route. */
-async function listSimilarPaths(
+/** Paths that a provider can have chosen by adding a counter to one of the route. */
+async function listCounterPaths(
   index: DirectoryIndex,
   entry: JournalEntry,
 ): Promise<string[]> {
@@ -37,7 +42,8 @@ async function listSimilarPaths(
     const directoryPath = getParentPath(routePath);
     const stem = removeExtension(getBaseName(routePath));
     for (const { name, kind } of await index.listEntries(directoryPath)) {
-      if (kind === "file" && name.startsWith(stem)) {
+      if (kind !== "file" || !name.startsWith(stem)) continue;
+      if (COUNTER_PATTERN.test(removeExtension(name).slice(stem.length))) {
         paths.add(joinPath(directoryPath, name));
       }
     }
@@ -47,30 +53,37 @@ async function listSimilarPaths(
 
 /**
  * Finds the file of `entry` after an error or a crash; null when it is gone.
- * Every path of the route but the source was free when `entry` was written, so
- * the only file on the route is this one, even if it has been edited since.
+ * When no path has its hash, it has been edited: every path of the route but
+ * the source was free when `entry` was written, so a file there is this one.
  */
 export async function locateFile(
   index: DirectoryIndex,
   entry: JournalEntry,
-  reportedPath: string | null,
+  cause: "error" | "crash",
   getPathsOfOtherFiles: () => Promise<ReadonlySet<string>>,
 ): Promise<string | null> {
+  const { sourcePath } = entry;
   const existingPaths: string[] = [];
-  for (const path of new Set([reportedPath, ...getRoute(entry)])) {
-    if (path !== null && isRegularFile(await index.findEntry(path))) {
-      existingPaths.push(path);
-    }
+  for (const path of getRoute(entry)) {
+    if (isRegularFile(await index.findEntry(path))) existingPaths.push(path);
   }
-  const [firstPath] = existingPaths;
-  if (firstPath !== undefined) {
-    if (existingPaths.length === 1) return firstPath;
-    return (await findPathByHash(index, existingPaths, entry)) ?? firstPath;
-  }
+  const isSourcePresent = existingPaths.includes(sourcePath);
+  if (isSourcePresent && existingPaths.length === 1) return sourcePath;
+
+  // Of two identical copies after a crash, the one in Review needs the record:
+  // no scan would find it.
+  const orderedPaths =
+    cause === "crash"
+      ? sortBy(existingPaths, (path) => !isOnReviewSide(entry, path))
+      : existingPaths;
+  const matchingPath = await findPathByHash(index, orderedPaths, entry);
+  if (matchingPath !== undefined) return matchingPath;
+  if (isSourcePresent) return sourcePath;
 
   // A duplicate has the same hash, and must not be mistaken for this file.
   const otherPaths = await getPathsOfOtherFiles();
-  const similarPaths = await listSimilarPaths(index, entry);
-  const candidates = similarPaths.filter((path) => !otherPaths.has(path));
-  return (await findPathByHash(index, candidates, entry)) ?? null;
+  const counterPaths = await listCounterPaths(index, entry);
+  const candidates = counterPaths.filter((path) => !otherPaths.has(path));
+  const renamedPath = await findPathByHash(index, candidates, entry);
+  return renamedPath ?? existingPaths[0] ?? null;
 }

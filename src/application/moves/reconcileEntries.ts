@@ -69,25 +69,23 @@ export async function reconcileEntries(
       ...result.outcomes.flatMap(({ path }) => path ?? []),
     ]);
 
-  for (const { entry, error, reportedPath = null } of uncertainEntries) {
+  for (const { entry, error, reportedPath } of uncertainEntries) {
+    const cause = error === undefined ? "crash" : "error";
     try {
-      const path = await locateFile(
-        index,
-        entry,
-        reportedPath,
-        getPathsOfOtherFiles,
-      );
-      if (error === undefined && path === entry.sourcePath) {
+      const path =
+        reportedPath ??
+        (await locateFile(index, entry, cause, getPathsOfOtherFiles));
+      if (cause === "crash" && path === entry.sourcePath) {
         result.untouchedEntries.push(entry);
         continue;
       }
       const moveError =
-        error === undefined
+        cause === "crash"
           ? { code: "interrupted" as const, path: entry.sourcePath }
           : toMoveError(error, entry);
       result.outcomes.push(await settleEntry(index, entry, path, moveError));
-    } catch (cause) {
-      result.pendingError ??= toPendingError(cause, entry);
+    } catch (settleError) {
+      result.pendingError ??= toPendingError(settleError, entry);
     }
   }
   return result;

@@ -1,0 +1,80 @@
+import { applyEdit } from "../../../src/application/edits/applyEdit";
+import { applyPlan } from "../../../src/application/moves/applyPlan";
+import type { BatchProgress } from "../../../src/application/moves/batch";
+import { restoreFiles } from "../../../src/application/moves/restoreFiles";
+import { buildPlan } from "../../../src/application/plan/buildPlan";
+import { scanProject } from "../../../src/application/scan/scanProject";
+import type { TaskOptions } from "../../../src/application/support/task";
+import { createDatabase } from "../../../src/infrastructure/database/createDatabase";
+import type {
+  FakeDirectoryOptions,
+  FakeFileSpec,
+} from "../../fakes/directory/fakeDirectoryAccess";
+import { createLibsqlConnection } from "../../fakes/libsqlConnection";
+import { createScannedProject } from "../../support/createScannedProject";
+import { createTestPorts, type TestPorts } from "../../support/createTestPorts";
+import { runUntilKilled } from "./killableProcess";
+
+/**
+ * A scanned project whose storage overwrites on a collision, so that a missing
+ * check in the app loses a file. Files are addressed by their original path.
+ */
+export async function createMoveProject(
+  files: readonly FakeFileSpec[],
+  options: FakeDirectoryOptions = {},
+) {
+  const connection = createLibsqlConnection();
+  const database = createDatabase(connection);
+  await database.runMigrations();
+  const ports = { ...(await createTestPorts()), database };
+  const { projectId, directory } = await createScannedProject(files, {
+    ports,
+    onCollision: "overwrite",
+    ...options,
+  });
+  const listFiles = () => database.files.listByProject(projectId);
+
+  async function getFile(path: string) {
+    const file = (await listFiles()).find((file) => file.relativePath === path);
+    if (!file) throw new RangeError(`no file has path ${path}`);
+    return file;
+  }
+
+  return {
+    ports,
+    projectId,
+    directory,
+    listFiles,
+    getFile,
+    listRecords: () => database.moveRecords.listByProject(projectId),
+    getStatus: async () =>
+      (await database.projects.findById(projectId))?.status,
+    scanAgain: () => scanProject(ports, projectId),
+    buildPlan: () => buildPlan(ports, projectId),
+    editFile: async (kind: "setKeep" | "alsoKeep" | "stage", path: string) =>
+      applyEdit(ports, projectId, { kind, fileId: (await getFile(path)).id }),
+    moveFiles: async (options?: TaskOptions<BatchProgress>) =>
+      applyPlan(ports, await buildPlan(ports, projectId), options),
+    restoreAll: (options?: TaskOptions<BatchProgress>) =>
+      restoreFiles(ports, projectId, { kind: "all" }, options),
+    restoreFile: async (path: string) =>
+      restoreFiles(ports, projectId, {
+        kind: "file",
+        fileId: (await getFile(path)).id,
+      }),
+    runUntilKilled: (
+      stepLimit: number,
+      task: (ports: TestPorts) => Promise<unknown>,
+    ) => runUntilKilled(ports, connection, stepLimit, task),
+  };
+}
+
+export type MoveProject = Awaited<ReturnType<typeof createMoveProject>>;
+
+export async function createAppliedProject(
+  ...parameters: Parameters<typeof createMoveProject>
+): Promise<MoveProject> {
+  const project = await createMoveProject(...parameters);
+  await project.moveFiles();
+  return project;
+}
