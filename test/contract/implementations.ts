@@ -12,7 +12,7 @@ import type { FakeNativeModule } from "../fakes/native/fakeNativeModule";
 import { createDiskDirectory, readContentsByPath } from "./diskDirectory";
 
 /** Its picker returns a directory named Contracts. */
-export interface Fixture {
+interface Fixture {
   access: DirectoryAccess;
   /** Reads the storage directly, not through `access`. */
   readContents(): Record<string, string | null>;

@@ -5,7 +5,7 @@ import { join } from "node:path";
 const MODULE_PATH = join(__dirname, "../../modules/directory-access");
 
 /** Types are spelled as in TypeScript. */
-export interface NativeInterface {
+interface NativeInterface {
   moduleName: string | undefined;
   /** Such as `{ hashFile: "async (string, string, string)" }`. */
   functions: Record<string, string>;

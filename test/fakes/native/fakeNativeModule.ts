@@ -9,7 +9,7 @@ import type { FakeDirectory } from "../directory/fakeDirectory";
 import { createFakeDirectoryHandle } from "../directory/fakeDirectoryHandle";
 
 /** What differs between the Kotlin and the Swift module. */
-export interface PlatformSemantics {
+interface PlatformSemantics {
   getId(path: string): string;
   getPath(id: string): string;
   /** Called with the former path of a moved or renamed file. */
