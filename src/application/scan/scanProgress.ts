@@ -9,3 +9,12 @@ export interface ScanProgress {
   scannedBytes: number;
   currentFileName: string;
 }
+
+export const INITIAL_SCAN_PROGRESS: ScanProgress = {
+  phase: "listing",
+  totalFileCount: 0,
+  scannedFileCount: 0,
+  totalBytes: 0,
+  scannedBytes: 0,
+  currentFileName: "",
+};

@@ -13,17 +13,8 @@ import { hashTree } from "./hashTree";
 import { listTree } from "./listTree";
 import { openHashCache } from "./openHashCache";
 import { saveScan, type DirectoryScan, type ScanResult } from "./saveScan";
-import type { ScanProgress } from "./scanProgress";
+import { INITIAL_SCAN_PROGRESS, type ScanProgress } from "./scanProgress";
 import { createCachedLister } from "./scanReads";
-
-const INITIAL_PROGRESS: ScanProgress = {
-  phase: "listing",
-  totalFileCount: 0,
-  scannedFileCount: 0,
-  totalBytes: 0,
-  scannedBytes: 0,
-  currentFileName: "",
-};
 
 async function readDirectory(
   { database }: Ports,
@@ -31,7 +22,7 @@ async function readDirectory(
   directory: DirectoryHandle,
   { signal, onProgress }: TaskOptions<ScanProgress>,
 ): Promise<DirectoryScan> {
-  let progress = INITIAL_PROGRESS;
+  let progress = INITIAL_SCAN_PROGRESS;
   function reportProgress(changes: Partial<ScanProgress>): void {
     progress = { ...progress, ...changes };
     onProgress?.(progress);
