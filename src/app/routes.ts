@@ -21,8 +21,7 @@ export type RouteParams = {
   Export: { projectId: string };
   BatchExport: undefined;
   PdfPreview:
-    | { kind: "project"; projectId: string }
-    | { kind: "saved"; uri: string; name: string };
+    { kind: "project"; projectId: string } | { kind: "saved"; uri: string };
   Upgrade: { reason: UpgradeReason };
   Settings: undefined;
 };
