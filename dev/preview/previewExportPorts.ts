@@ -1,5 +1,5 @@
 import { Asset } from "expo-asset";
-import type { ExportPorts, PdfFile } from "../../src/application/ports/export";
+import type { ExportPorts } from "../../src/application/ports/export";
 import { getBaseName } from "../../src/domain/paths";
 import { createPdfRenderer } from "../../src/infrastructure/export/createPdfRenderer";
 import { FONT_ASSETS } from "../../src/infrastructure/export/fontAssets";
@@ -18,7 +18,7 @@ async function loadFont(name: FontName): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
-function pickPdf(): Promise<PdfFile | null> {
+function pickPdf(): Promise<string | null> {
   return new Promise((resolve) => {
     const input = document.createElement("input");
     input.type = "file";
@@ -26,9 +26,7 @@ function pickPdf(): Promise<PdfFile | null> {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(
-        file ? { uri: URL.createObjectURL(file), name: file.name } : null,
-      );
+      resolve(file ? URL.createObjectURL(file) : null);
     };
     input.click();
   });

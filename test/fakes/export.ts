@@ -1,4 +1,4 @@
-import type { ExportPorts, PdfFile } from "../../src/application/ports/export";
+import type { ExportPorts } from "../../src/application/ports/export";
 import { getBaseName } from "../../src/domain/paths";
 import type { FontName } from "../../src/infrastructure/export/pdf/fontLoader";
 import type * as PdfRenderer from "../../src/infrastructure/export/pdf/renderPdf";
@@ -19,7 +19,7 @@ export interface FakeExportPorts extends ExportPorts {
   sharedFiles: SharedFile[];
   loadedFontNames: FontName[];
   /** What the document picker returns. Null cancels it. */
-  pickedPdf: PdfFile | null;
+  pickedPdfUri: string | null;
 }
 
 /** The production PDF renderer and fonts, over storage in memory. */
@@ -33,7 +33,7 @@ export function createFakeExportPorts(): FakeExportPorts {
     storage: createFakeExportStorage(),
     sharedFiles: [],
     loadedFontNames: [],
-    pickedPdf: null,
+    pickedPdfUri: null,
     renderPdf(report, options) {
       // Jest has no `import()`, and most tests never need the PDF library.
       const { renderPdf } = jest.requireActual<typeof PdfRenderer>(
@@ -45,7 +45,7 @@ export function createFakeExportPorts(): FakeExportPorts {
       const bytes = fake.storage.readFile(filePath);
       fake.sharedFiles.push({ name: getBaseName(filePath), mimeType, bytes });
     },
-    pickPdf: async () => fake.pickedPdf,
+    pickPdf: async () => fake.pickedPdfUri,
   };
   return fake;
 }

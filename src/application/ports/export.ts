@@ -18,19 +18,14 @@ export interface ExportStorage {
   getFileUri(filePath: string): Promise<string>;
 }
 
-export interface PdfFile {
-  uri: string;
-  name: string;
-}
-
 export interface ExportPorts {
   storage: ExportStorage;
   /** Reports progress from 0 to 1. */
   renderPdf(report: Report, options: TaskOptions<number>): Promise<Uint8Array>;
   /** Opens the share sheet for a file in `storage`. Also resolves on cancel. */
   shareFile(filePath: string, mimeType: string): Promise<void>;
-  /** Opens the document picker. Resolves null on cancel. */
-  pickPdf(): Promise<PdfFile | null>;
+  /** Opens the document picker. Resolves with a URI for `PdfView`, or null on cancel. */
+  pickPdf(): Promise<string | null>;
 }
 
 export interface PdfViewProps {

@@ -1,7 +1,7 @@
 import { Asset } from "expo-asset";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import type { ExportPorts, PdfFile } from "../../application/ports/export";
+import type { ExportPorts } from "../../application/ports/export";
 import { createExportStorage } from "./createExportStorage";
 import { createPdfRenderer } from "./createPdfRenderer";
 import { FONT_ASSETS } from "./fontAssets";
@@ -13,22 +13,31 @@ async function loadFont(name: FontName): Promise<Uint8Array> {
   return new File(asset.localUri ?? asset.uri).bytes();
 }
 
-/**
- * Android's share provider serves the cache directory but not the no-backup
- * one, so the share sheet gets a copy. Each copy replaces the previous one.
- */
-async function shareCopy(file: File, mimeType: string): Promise<void> {
-  const directory = new Directory(Paths.cache, "shared-export");
+/** The copy replaces the previous one in `directoryName`. Returns its URI. */
+async function copyToCache(
+  file: File,
+  directoryName: string,
+  fileName: string,
+): Promise<string> {
+  const directory = new Directory(Paths.cache, directoryName);
   if (directory.exists) directory.delete();
   directory.create();
-  const sharedFile = new File(directory, file.name);
-  await file.copy(sharedFile);
-  await shareAsync(sharedFile.uri, { mimeType });
+  const cachedFile = new File(directory, fileName);
+  await file.copy(cachedFile);
+  return cachedFile.uri;
 }
 
-async function pickPdf(): Promise<PdfFile | null> {
+// Android's share provider serves the cache directory, but not the no-backup one.
+async function shareCopy(file: File, mimeType: string): Promise<void> {
+  await shareAsync(await copyToCache(file, "shared-export", file.name), {
+    mimeType,
+  });
+}
+
+// react-native-pdf percent-decodes its source, which breaks a content:// URI.
+async function pickPdf(): Promise<string | null> {
   const { result } = await File.pickFileAsync({ mimeTypes: "application/pdf" });
-  return result === null ? null : { uri: result.uri, name: result.name };
+  return result && copyToCache(result, "saved-audit", "audit.pdf");
 }
 
 /** `getPrivateDirectory` resolves with a `file://` URI that backups exclude. */

@@ -47,7 +47,10 @@ export const exportScreens: Translation<typeof english> = {
   preview: {
     open: "PDF-Vorschau",
     hint: "Zählt nicht als Export",
-    title: "PDF-Vorschau",
+    titles: {
+      saved: "Gespeichertes Protokoll",
+      project: "PDF-Vorschau",
+    },
     preparing: "Vorschau wird erstellt",
     unreadable: {
       title: "Dieses PDF lässt sich nicht öffnen",

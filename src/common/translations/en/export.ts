@@ -43,7 +43,10 @@ export const exportScreens = {
   preview: {
     open: "Preview the PDF",
     hint: "Does not count as an export",
-    title: "PDF preview",
+    titles: {
+      saved: "Saved audit",
+      project: "PDF preview",
+    },
     preparing: "Preparing the preview",
     unreadable: {
       title: "This PDF won’t open",

@@ -47,7 +47,10 @@ export const exportScreens: Translation<typeof english> = {
   preview: {
     open: "Vista previa del PDF",
     hint: "No cuenta como exportación",
-    title: "Vista previa del PDF",
+    titles: {
+      saved: "Auditoría guardada",
+      project: "Vista previa del PDF",
+    },
     preparing: "Preparando la vista previa",
     unreadable: {
       title: "Este PDF no se abre",

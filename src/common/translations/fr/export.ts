@@ -47,7 +47,10 @@ export const exportScreens: Translation<typeof english> = {
   preview: {
     open: "Aperçu du PDF",
     hint: "Ne compte pas comme un export",
-    title: "Aperçu du PDF",
+    titles: {
+      saved: "Audit enregistré",
+      project: "Aperçu du PDF",
+    },
     preparing: "Préparation de l’aperçu",
     unreadable: {
       title: "Ce PDF ne s’ouvre pas",

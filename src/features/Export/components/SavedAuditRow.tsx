@@ -13,9 +13,8 @@ export function SavedAuditRow(): ReactElement {
   const navigation = useAppNavigation();
   const { mutate: pickPdf, isPending } = useMutation({
     mutationFn: () => services.exports.pickPdf(),
-    onSuccess(pdfFile) {
-      if (pdfFile)
-        navigation.navigate("PdfPreview", { kind: "saved", ...pdfFile });
+    onSuccess(uri) {
+      if (uri) navigation.navigate("PdfPreview", { kind: "saved", uri });
     },
   });
   return (

@@ -10,10 +10,11 @@ export function PdfPreviewScreen({
   route: { params },
 }: ScreenProps<"PdfPreview">): ReactElement {
   const { t } = useTranslation();
-  const title =
-    params.kind === "saved" ? params.name : t("export.preview.title");
+
   return (
-    <Screen header={<AppBar title={title} />}>
+    <Screen
+      header={<AppBar title={t(`export.preview.titles.${params.kind}`)} />}
+    >
       {params.kind === "saved" ? (
         <PdfPages uri={params.uri} />
       ) : (

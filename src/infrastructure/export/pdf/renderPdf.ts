@@ -88,6 +88,8 @@ export async function renderPdf(
     }
   }
 
+  onProgress?.(1);
+
   const pageCount = flow.getPageNumber();
   const { body, caption } = TEXT_STYLES;
   // The cover has the whole project name; the footer has what fits on one line.
