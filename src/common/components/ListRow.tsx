@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../theme/tokens";
 import { Icon, type IconName } from "./Icon";
+import { SwitchIndicator } from "./SwitchIndicator";
 import { Text, type TextColor } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -19,8 +20,11 @@ interface Props {
   /** Sits outside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
   hasChevron?: boolean;
-  /** Makes the row a checkbox or a radio button. */
-  selection?: { role: keyof typeof SELECTION_ICONS; isChecked: boolean };
+  /** Makes the row a checkbox, a radio button or a switch. */
+  selection?: {
+    role: keyof typeof SELECTION_ICONS | "switch";
+    isChecked: boolean;
+  };
   onPress?: () => void;
   isDisabled?: boolean;
 }
@@ -48,7 +52,10 @@ export function ListRow({
         )}
       </View>
       {hasChevron && <Icon name="chevron-right" color="secondary" />}
-      {selection && (
+      {selection?.role === "switch" && (
+        <SwitchIndicator isOn={selection.isChecked} />
+      )}
+      {selection && selection.role !== "switch" && (
         <Icon
           name={SELECTION_ICONS[selection.role][selection.isChecked ? 1 : 0]}
           size={24}
