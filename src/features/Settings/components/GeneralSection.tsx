@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CardList } from "../../../common/components/Card";
 import { SectionHeader } from "../../../common/components/SectionHeader";
+import type { ProjectSummary } from "../../../domain/model/project";
 import {
   APPEARANCES,
   type Language,
@@ -19,7 +20,11 @@ const LANGUAGE_NAMES: Record<Language, string> = {
   fr: "Français",
 };
 
-export function GeneralSection(): ReactElement {
+export function GeneralSection({
+  projects,
+}: {
+  projects: ProjectSummary[];
+}): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
   const updateSettings = useSettingsUpdate();
@@ -47,7 +52,7 @@ export function GeneralSection(): ReactElement {
           getLabel={(appearance) => t(`settings.appearance.${appearance}`)}
           onSelect={(appearance) => updateSettings({ appearance })}
         />
-        <RemoveProjectRow />
+        <RemoveProjectRow projects={projects} />
       </CardList>
     </>
   );

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Switch } from "react-native-paper";
 import { CardList } from "../../../common/components/Card";
 import { IconTile } from "../../../common/components/IconTile";
 import { ListRow } from "../../../common/components/ListRow";
@@ -26,8 +25,8 @@ export function MemorySection(): ReactElement {
   const isActive = isPro && isMemoryEnabled;
   const ownerStatus = isActive ? "on" : "off";
 
-  function handleSwitchChange(isOn: boolean): void {
-    requirePro("memory", () => updateSettings({ isMemoryEnabled: isOn }));
+  function toggleMemory(): void {
+    requirePro("memory", () => updateSettings({ isMemoryEnabled: !isActive }));
   }
 
   return (
@@ -39,15 +38,8 @@ export function MemorySection(): ReactElement {
             leading={<IconTile icon="lightbulb-on-outline" />}
             title={t("settings.memory.title")}
             subtitle={t(`settings.memory.${isPro ? ownerStatus : "locked"}`)}
-            trailing={
-              <Switch
-                accessibilityLabel={t("settings.memory.title")}
-                value={isActive}
-                onValueChange={handleSwitchChange}
-                hitSlop={spacing.md}
-                style={styles.switch}
-              />
-            }
+            selection={{ role: "switch", isChecked: isActive }}
+            onPress={toggleMemory}
           />
           {isActive && (
             <View style={styles.weights}>
@@ -71,7 +63,6 @@ export function MemorySection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  switch: { marginHorizontal: spacing.sm },
   weights: {
     paddingLeft: WEIGHTS_INDENT,
     paddingRight: spacing.md,

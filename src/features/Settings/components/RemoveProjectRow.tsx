@@ -4,12 +4,14 @@ import { ActionSheet } from "../../../common/components/ActionSheet";
 import { IconTile } from "../../../common/components/IconTile";
 import { ListRow } from "../../../common/components/ListRow";
 import type { ProjectSummary } from "../../../domain/model/project";
-import { useProjects } from "../../Projects/hooks/useProjects";
 import { RemoveProjectDialog } from "./RemoveProjectDialog";
 
-export function RemoveProjectRow(): ReactElement {
+export function RemoveProjectRow({
+  projects,
+}: {
+  projects: ProjectSummary[];
+}): ReactElement {
   const { t } = useTranslation();
-  const { data: projects = [] } = useProjects();
   const [isChoosing, setIsChoosing] = useState(false);
   const [chosenProject, setChosenProject] = useState<ProjectSummary | null>(
     null,

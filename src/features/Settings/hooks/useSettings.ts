@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { queryKeys } from "../../../app/queryKeys";
 import { useServices } from "../../../app/services";
 import {
@@ -13,17 +8,14 @@ import {
 } from "../../../application/settings/settings";
 import type { Settings } from "../../../domain/model/settings";
 
-export function useSettingsQuery(): UseQueryResult<Settings> {
+/** The defaults until the stored settings are read. */
+export function useSettings(): Settings {
   const services = useServices();
-  return useQuery({
+  const { data } = useQuery({
     queryKey: queryKeys.settings,
     queryFn: () => loadSettings(services),
   });
-}
-
-/** The defaults until the stored settings are read. */
-export function useSettings(): Settings {
-  return useSettingsQuery().data ?? DEFAULT_SETTINGS;
+  return data ?? DEFAULT_SETTINGS;
 }
 
 /** Returns a function that saves `changes` and applies them to every screen. */

@@ -6,23 +6,23 @@ import { Screen } from "../../../common/components/Screen";
 import { ScrollContent } from "../../../common/components/ScrollContent";
 import { Text } from "../../../common/components/Text";
 import { QueryContent } from "../../Projects/components/QueryContent";
+import { useProjects } from "../../Projects/hooks/useProjects";
 import { GeneralSection } from "../components/GeneralSection";
 import { MemorySection } from "../components/MemorySection";
 import { PrivacySection } from "../components/PrivacySection";
 import { PurchaseSection } from "../components/PurchaseSection";
-import { useSettingsQuery } from "../hooks/useSettings";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { appVersion } = useServices();
-  const settingsQuery = useSettingsQuery();
+  const projectsQuery = useProjects();
   return (
     <Screen header={<AppBar title={t("settings.title")} />}>
-      <QueryContent query={settingsQuery}>
-        {() => (
+      <QueryContent query={projectsQuery}>
+        {(projects) => (
           <ScrollContent>
             <MemorySection />
-            <GeneralSection />
+            <GeneralSection projects={projects} />
             <PurchaseSection />
             <PrivacySection />
             <Text variant="detail" color="secondary" align="center">
