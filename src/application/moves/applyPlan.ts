@@ -9,7 +9,11 @@ import { findReviewDirectoryName } from "../plan/readReviewContents";
 import type { Ports } from "../ports";
 import type { JournalEntry } from "../ports/repositories/moveJournal";
 import { withProjectDirectory } from "../projects/withProjectDirectory";
-import { runExclusiveTask, type TaskOptions } from "../support/task";
+import {
+  runExclusiveTask,
+  yieldToEventLoop,
+  type TaskOptions,
+} from "../support/task";
 import type { BatchProgress, BatchResult } from "./batch";
 import { createDirectoryCreator } from "./directoryCreator";
 import { DirectoryIndex } from "./directoryIndex";
@@ -164,10 +168,12 @@ export function applyPlan(
   return runExclusiveTask(ports, () =>
     withProjectDirectory(ports, plan.projectId, async (directory) => {
       await recoverProject(ports, plan.projectId, directory);
-      const { moves, earlierRecords } = await checkPlan(ports, plan);
       const index = new DirectoryIndex(directory);
       // Rejects when a file has taken the name since the plan was built.
       findReviewDirectoryName(await index.listEntries(""));
+      await yieldToEventLoop();
+      const { moves, earlierRecords } = await checkPlan(ports, plan);
+      await yieldToEventLoop();
 
       const batch = createMoveBatch(ports, plan, moves, index, options.signal);
       const result = await runBatch(ports, batch, options);

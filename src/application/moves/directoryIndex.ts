@@ -13,7 +13,7 @@ type Listing = Map<string, DirectoryEntry[]>;
 
 function addEntry(listing: Listing, entry: DirectoryEntry): void {
   const key = getCollisionKey(entry.name);
-  listing.set(key, [...(listing.get(key) ?? []), entry]);
+  listing.set(key, listing.get(key)?.concat(entry) ?? [entry]);
 }
 
 /**

@@ -7,7 +7,11 @@ import type { Ports } from "../ports";
 import type { JournalEntry } from "../ports/repositories/moveJournal";
 import { withProjectDirectory } from "../projects/withProjectDirectory";
 import { hashFile } from "../support/hashFile";
-import { runExclusiveTask, type TaskOptions } from "../support/task";
+import {
+  runExclusiveTask,
+  yieldToEventLoop,
+  type TaskOptions,
+} from "../support/task";
 import type { BatchProgress, BatchResult } from "./batch";
 import { DirectoryIndex } from "./directoryIndex";
 import { isRegularFile } from "./locateFile";
@@ -62,6 +66,8 @@ async function createEntries(
     [...new Set(records.flatMap((record) => record.coexistingPaths))],
     getCollisionKey,
   );
+
+  await yieldToEventLoop();
 
   const entries: JournalEntry[] = [];
   for (const item of history.flatMap(({ items }) => items)) {

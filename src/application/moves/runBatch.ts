@@ -167,7 +167,7 @@ export async function runBatch(
 
   try {
     while (records.length < totalCount) {
-      if (records.length > 0) await yieldToEventLoop();
+      await yieldToEventLoop();
       const items = await prepareGroup(batch, records.length, signal);
       const group = await runGroup(ports, batch, items, startFile);
       records.push(...group.records);
