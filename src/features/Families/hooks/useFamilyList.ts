@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import {
   type FamilyFilter,
   type FamilySort,
@@ -35,7 +35,7 @@ export function useFamilyList(
 ): FamilyListState {
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const { sort, hidesSingles } = options;
-  const query = useDeferredValue(options.query ?? "");
+  const query = options.query ?? "";
   const sortedFamilies = useMemo(
     () => sortFamilies(families ?? [], sort),
     [families, sort],

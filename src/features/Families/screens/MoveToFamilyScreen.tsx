@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { ScreenProps } from "../../../app/routes";
@@ -28,13 +28,13 @@ export function MoveToFamilyScreen({
   const members = useFamily(projectId, familyId).data?.files;
   const name = members?.find(({ id }) => id === fileId)?.name;
   const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query).trim();
+  const trimmedQuery = query.trim();
   const targetFamilies = useMemo(
     () =>
-      searchFamilies(familiesQuery.data ?? [], deferredQuery).filter(
+      searchFamilies(familiesQuery.data ?? [], trimmedQuery).filter(
         ({ id }) => id !== familyId,
       ),
-    [familiesQuery.data, deferredQuery, familyId],
+    [familiesQuery.data, trimmedQuery, familyId],
   );
 
   function moveFile(target: Family): void {
@@ -53,9 +53,9 @@ export function MoveToFamilyScreen({
       {name !== undefined && t("families.picker.message", { name })}
     </Text>
   );
-  const emptyState = deferredQuery ? (
+  const emptyState = trimmedQuery ? (
     <NoMatchMessage
-      message={t("families.noMatch.query", { query: deferredQuery })}
+      message={t("families.noMatch.query", { query: trimmedQuery })}
     />
   ) : (
     <StateMessage
@@ -78,7 +78,7 @@ export function MoveToFamilyScreen({
           <FamilyList
             hasChips={false}
             families={targetFamilies}
-            scrollResetKey={deferredQuery}
+            scrollResetKey={trimmedQuery}
             header={header}
             emptyState={emptyState}
             onPress={moveFile}
