@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
+import type { CleanupPlan } from "../domain/model/plan";
 
 export type UpgradeReason =
   "projectLimit" | "memory" | "batchExport" | "browse";
@@ -16,7 +17,8 @@ export type RouteParams = {
   MoveToFamily: { projectId: string; familyId: string; fileId: string };
   SkippedFiles: { projectId: string };
   Plan: { projectId: string };
-  MoveResult: { projectId: string };
+  /** Runs `plan`, which is the one that the user saw and confirmed. */
+  MoveResult: { projectId: string; plan: CleanupPlan };
   History: { projectId: string };
   Export: { projectId: string };
   BatchExport: undefined;

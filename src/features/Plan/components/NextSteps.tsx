@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppNavigation } from "../../../app/routes";
+import { CardList } from "../../../common/components/Card";
+import { IconTile } from "../../../common/components/IconTile";
+import { ListRow } from "../../../common/components/ListRow";
+import { useProjectNavigation } from "../../Projects/hooks/useProjectNavigation";
+
+interface Props {
+  projectId: string;
+  hasFailures: boolean;
+}
+
+export function NextSteps({ projectId, hasFailures }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { startScan } = useProjectNavigation();
+  return (
+    <CardList>
+      {hasFailures && (
+        <ListRow
+          hasChevron
+          leading={<IconTile icon="refresh" />}
+          title={t("common.scanAgain")}
+          subtitle={t("plan.result.scanAgainHint")}
+          onPress={() => startScan(projectId)}
+        />
+      )}
+      <ListRow
+        hasChevron
+        leading={<IconTile icon="history" />}
+        title={t("plan.result.viewHistory")}
+        subtitle={t("plan.result.viewHistoryHint")}
+        // A restore would make this result outdated, so Back skips it.
+        onPress={() => navigation.replace("History", { projectId })}
+      />
+      <ListRow
+        hasChevron
+        leading={<IconTile icon="export-variant" />}
+        title={t("plan.result.export")}
+        subtitle={t("plan.result.exportHint")}
+        onPress={() => navigation.navigate("Export", { projectId })}
+      />
+    </CardList>
+  );
+}
