@@ -15,6 +15,9 @@ import { FamiliesScreen } from "../features/Families/screens/FamiliesScreen";
 import { FamilyDetailScreen } from "../features/Families/screens/FamilyDetailScreen";
 import { MoveToFamilyScreen } from "../features/Families/screens/MoveToFamilyScreen";
 import { SkippedFilesScreen } from "../features/Families/screens/SkippedFilesScreen";
+import { HistoryScreen } from "../features/History/screens/HistoryScreen";
+import { MoveResultScreen } from "../features/Plan/screens/MoveResultScreen";
+import { PlanScreen } from "../features/Plan/screens/PlanScreen";
 import { useLastRouteRecorder } from "../features/Projects/hooks/useLastRoute";
 import { ProjectsScreen } from "../features/Projects/screens/ProjectsScreen";
 import { ScanScreen } from "../features/Scan/screens/ScanScreen";
@@ -51,6 +54,9 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="FamilyDetail" component={FamilyDetailScreen} />
         <Stack.Screen name="MoveToFamily" component={MoveToFamilyScreen} />
         <Stack.Screen name="SkippedFiles" component={SkippedFilesScreen} />
+        <Stack.Screen name="Plan" component={PlanScreen} />
+        <Stack.Screen name="MoveResult" component={MoveResultScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="BatchExport" component={BatchExportScreen} />
         <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
