@@ -84,6 +84,15 @@ describe("decision memory", () => {
     expect(screen.getByText("signed −2")).toBeOnTheScreen();
   });
 
+  test("names the markers in the chosen language", async () => {
+    await renderLearnedWeights();
+    await pressButton(/^Language, /);
+
+    await pressControl("radio", "Deutsch");
+
+    expect(await screen.findByText("unterschrieben −2")).toBeOnTheScreen();
+  });
+
   test("hides the weights when it is turned off", async () => {
     const ports = await renderLearnedWeights();
 

@@ -14,6 +14,24 @@ export const settings: Translation<typeof english> = {
     empty:
       "Aún no ha aprendido nada. Cambia una sugerencia y tus preferencias aparecerán aquí.",
     loadFailed: "No se pudieron leer tus preferencias.",
+    markers: {
+      signed: "firmado",
+      executed: "formalizado",
+      approved: "aprobado",
+      final: "final",
+      draft: "borrador",
+      copy: "copia",
+      old: "antiguo",
+      revised: "revisado",
+      updated: "actualizado",
+      clean: "limpio",
+      redline: "comparado",
+      tracked: "con cambios",
+      comments: "comentarios",
+      unsigned: "sin firmar",
+      unapproved: "sin aprobar",
+      unfinished: "sin terminar",
+    },
   },
   clearMemory: {
     title: "Borrar la memoria",
@@ -55,9 +73,9 @@ export const settings: Translation<typeof english> = {
   },
   purchase: {
     section: "Compra",
-    offer: "Proyectos ilimitados y más",
+    offer: "Un pago, para siempre",
     owned: "Desbloqueado para siempre",
-    restoreHint: "Tras reinstalar o cambiar de teléfono",
+    restoreHint: "Si ya compraste Pro",
   },
   privacy: {
     section: "Privacidad",

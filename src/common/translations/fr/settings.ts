@@ -14,6 +14,24 @@ export const settings: Translation<typeof english> = {
     empty:
       "Rien d’appris pour l’instant. Modifiez une suggestion, et vos préférences apparaîtront ici.",
     loadFailed: "Vos préférences n’ont pas pu être lues.",
+    markers: {
+      signed: "signé",
+      executed: "conclu",
+      approved: "approuvé",
+      final: "final",
+      draft: "brouillon",
+      copy: "copie",
+      old: "ancien",
+      revised: "révisé",
+      updated: "mis à jour",
+      clean: "propre",
+      redline: "comparé",
+      tracked: "avec modifications",
+      comments: "commentaires",
+      unsigned: "non signé",
+      unapproved: "non approuvé",
+      unfinished: "inachevé",
+    },
   },
   clearMemory: {
     title: "Effacer la mémoire",
@@ -55,9 +73,9 @@ export const settings: Translation<typeof english> = {
   },
   purchase: {
     section: "Achat",
-    offer: "Projets illimités, et plus",
+    offer: "Un paiement, pour toujours",
     owned: "Débloqué pour toujours",
-    restoreHint: "Après une réinstallation ou sur un autre téléphone",
+    restoreHint: "Si vous avez déjà acheté Pro",
   },
   privacy: {
     section: "Confidentialité",

@@ -9,6 +9,7 @@ import { Banner } from "../../../common/components/Banner";
 import { Chip, ChipRow } from "../../../common/components/Chip";
 import { Text } from "../../../common/components/Text";
 import { useFormatter } from "../../../common/formatting/useFormatter";
+import { describeMarker } from "../../../common/translations/describeMarker";
 
 /** Mount it only while memory is active. */
 export function MemoryWeights(): ReactElement {
@@ -52,7 +53,7 @@ export function MemoryWeights(): ReactElement {
           <Chip
             key={marker}
             tone={weight > 0 ? "success" : "warning"}
-            label={`${marker} ${formatPoints(weight)}`}
+            label={`${describeMarker(t, marker)} ${formatPoints(weight)}`}
           />
         ),
       )}
