@@ -9,7 +9,7 @@ test("setting another keep shows the badge and writes a Correction", async () =>
   await pressButton(/^contract, /);
 
   await pressButton("Set as keep: contract_v1.docx");
-  await screen.findByText("Keep changed");
+  await screen.findByText("Keeping this file instead");
   await pressButton("Done");
 
   expect(

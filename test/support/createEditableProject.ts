@@ -7,7 +7,7 @@ import type { Edit } from "../../src/domain/model/correction";
 import { createScannedProject } from "./createScannedProject";
 
 type FileEditKind = "setKeep" | "alsoKeep" | "stage" | "split";
-type FamilyEditKind = "keepOnlyOne" | "keepAll" | "reset";
+type FamilyEditKind = "keepOnlyOne" | "keepAll" | "confirm" | "reset";
 
 /** A scanned project whose files and families are addressed by path. */
 export async function createEditableProject(

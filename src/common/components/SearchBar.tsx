@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((palette) => ({
     flexDirection: "row",
     alignItems: "center",
     marginHorizontal: spacing.lg,
-    marginBottom: 6,
+    marginVertical: 3,
     borderWidth: 1,
     borderColor: palette.border,
     borderRadius: radii.pill,

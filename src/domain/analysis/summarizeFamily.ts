@@ -1,7 +1,10 @@
 import type { Family } from "../model/family";
 import type { FileEntry, TrackedFile } from "../model/file";
-import { normalizeText } from "../names/normalizeText";
+import { foldText } from "../names/normalizeText";
 import type { FamilySuggestion } from "../retention/suggestFamily";
+
+// Two spaces sort before any longer label, and keep the text on the ASCII path.
+const SEARCH_TEXT_SEPARATOR = "  ";
 
 /** In an edited family: the file arrived or changed after the latest edit. */
 export function isNewFile({ location, choice, sha256 }: TrackedFile): boolean {
@@ -39,12 +42,12 @@ export function summarizeFamily(
     pendingFileCount: 0,
     pendingBytes: 0,
     reviewFileCount: 0,
-    searchText: normalizeText(suggestion.label),
+    searchText: suggestion.label,
   };
   for (const file of files) {
     if (file.location === "missing") continue;
     family.memberCount += 1;
-    family.searchText += `\n${normalizeText(file.name)}`;
+    family.searchText += SEARCH_TEXT_SEPARATOR + file.name;
     if (file.choice !== null) family.userEdited = true;
     if (file.location === "review") {
       family.reviewFileCount += 1;
@@ -55,6 +58,7 @@ export function summarizeFamily(
       family.pendingBytes += file.sizeBytes;
     }
   }
+  family.searchText = foldText(family.searchText);
   family.hasNewFiles = family.userEdited && hasNewFiles(files);
   return family;
 }

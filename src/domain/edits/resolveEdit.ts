@@ -115,9 +115,14 @@ export function resolveEdit(
     requireValid(files.length > 0, `no file is in "${edit.directoryPath}"`);
     return { familyId: null, files: keepDirectory(files, edit.directoryPath) };
   }
-  const keep = getKeep(files, edit.familyId);
-  return {
-    familyId: edit.familyId,
-    files: edit.kind === "keepAll" ? keepAll(files) : keepOnlyOne(files, keep),
-  };
+  const { familyId } = edit;
+  const keep = getKeep(files, familyId);
+  switch (edit.kind) {
+    case "keepOnlyOne":
+      return { familyId, files: keepOnlyOne(files, keep) };
+    case "keepAll":
+      return { familyId, files: keepAll(files) };
+    case "confirm":
+      return { familyId, files };
+  }
 }

@@ -10,6 +10,8 @@ export type Edit =
   | { kind: "split"; fileId: string }
   | { kind: "keepOnlyOne"; familyId: string }
   | { kind: "keepAll"; familyId: string }
+  /** Changes no role: the user has seen the files that a rescan added. */
+  | { kind: "confirm"; familyId: string }
   | { kind: "reset"; familyId: string }
   | { kind: "keepDirectory"; directoryPath: string };
 

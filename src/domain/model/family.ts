@@ -23,7 +23,7 @@ export interface Family {
   pendingFileCount: number;
   pendingBytes: number;
   reviewFileCount: number;
-  /** The label, then the members' names, in comparable form, one per line. */
+  /** The label, then the members' names, with case and accents folded. */
   searchText: string;
 }
 

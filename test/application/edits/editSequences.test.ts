@@ -21,7 +21,7 @@ const PATHS = ["", "old/", "client/"].flatMap((directoryPath) =>
 );
 const EDIT_KINDS = [
   ...["setKeep", "alsoKeep", "stage", "moveToFamily", "split"],
-  ...["keepOnlyOne", "keepAll", "reset", "keepDirectory"],
+  ...["keepOnlyOne", "keepAll", "confirm", "reset", "keepDirectory"],
 ] as Edit["kind"][];
 const OTHER_KINDS = ["undo", "write", "remove", "move", "restore"] as const;
 
@@ -79,6 +79,7 @@ async function runStep(project: EditableProject, step: Step): Promise<unknown> {
     }
     case "keepOnlyOne":
     case "keepAll":
+    case "confirm":
     case "reset":
       return project.submitEdit({ kind, familyId: file.familyId! });
     default:

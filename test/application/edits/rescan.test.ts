@@ -74,6 +74,19 @@ test("flags an edited family with a new file until the next edit", async () => {
   expect((await project.getFamily("lease_v1.docx")).hasNewFiles).toBe(false);
 });
 
+test("confirming new files clears the flag and changes no role", async () => {
+  const project = await createEditableProject(VERSIONS);
+  await project.editFile("setKeep", "lease_v1.docx");
+  project.directory.writeFile("lease_v4.docx", "v4");
+  await project.scanAgain();
+  const roles = await project.getRoles();
+
+  await project.editFamily("confirm", "lease_v1.docx");
+
+  expect((await project.getFamily("lease_v1.docx")).hasNewFiles).toBe(false);
+  expect(await project.getRoles()).toEqual(roles);
+});
+
 test("drops a choice once the keep that it was made for is gone", async () => {
   const project = await createEditableProject([
     "invoice_1001.pdf",

@@ -1,11 +1,13 @@
 import {
   closeFamily,
+  dragCard,
   matchPrefix,
   openFamily,
   pressMenuAction,
   setKeep,
 } from "../support/familiesSteps";
-import { test } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
+import { moveFiles } from "../support/planSteps";
 import type { PreviewPage } from "../support/PreviewPage";
 
 function selectFilter(app: PreviewPage, filter: "lowConfidence" | "edited") {
@@ -19,6 +21,19 @@ async function captureFamily(app: PreviewPage, label: string, state: string) {
   await closeFamily(app);
 }
 
+async function stepToFamily(
+  app: PreviewPage,
+  direction: "next" | "previous",
+  label: string,
+) {
+  const heading = app.getControl("heading", label);
+  await expect(async () => {
+    if (await heading.isVisible()) return;
+    await app.pressButton(app.t(`families.detail.${direction}`));
+    await heading.waitFor({ timeout: 1000 });
+  }).toPass({ intervals: [0] });
+}
+
 test("list, detail, edit and picker @main", async ({ app }) => {
   await app.scanSample("Contracts");
   await app.waitForText(app.t("families.stats.toMove"));
@@ -26,9 +41,11 @@ test("list, detail, edit and picker @main", async ({ app }) => {
   await app.pressButton(app.t("common.moreActions"));
   await app.captureState("families-menu");
   await app.pressButton(app.t("common.close"));
-  await captureFamily(app, "Invoice", "family-kept-for-a-reason");
 
-  await openFamily(app, "NDA Northwind");
+  await app.pressButton(/^Board deck, /);
+  await stepToFamily(app, "next", "Invoice");
+  await app.captureState("family-kept-for-a-reason");
+  await stepToFamily(app, "previous", "NDA Northwind");
   await app.captureState("family-suggested");
   await setKeep(app, "NDA Northwind final.pdf");
   await app.captureState("family-changed-with-undo");
@@ -69,6 +86,13 @@ test("filters, sort and search", async ({ app }) => {
   await app.captureState("families-no-match");
 });
 
+test("swipe", async ({ app }) => {
+  await app.scanSample("Contracts");
+  await openFamily(app, "NDA Northwind");
+  await dragCard(app, "NDA Northwind draft.pdf", -140);
+  await app.captureState("family-swipe");
+});
+
 test("duplicates, directories and long names", async ({ app }) => {
   await app.scanSample("Contracts");
   await captureFamily(app, "Insurance certificate", "family-duplicates");
@@ -107,6 +131,15 @@ test("not downloaded and skipped files", async ({ app }) => {
   await app.pressButton(app.t("families.notDownloaded.show"));
   await app.waitForText("Floor plan.pages");
   await app.captureState("families-skipped");
+});
+
+test("already in Review", async ({ app }) => {
+  await app.scanSample("Contracts");
+  await moveFiles(app);
+  await app.pressButton(app.t("common.done"));
+  await app.waitForText(app.t("families.tidy.title"));
+  await app.captureState("families-after-move");
+  await captureFamily(app, "NDA Northwind", "family-in-review");
 });
 
 test("nothing to clean up", async ({ app }) => {

@@ -28,3 +28,18 @@ export async function pressMenuAction(app: PreviewPage, label: string) {
   await app.pressButton(app.t("common.moreActions"));
   await app.pressButton(matchPrefix(label));
 }
+
+/** Drags a member's card sideways by `distance` points, and holds it there. */
+export async function dragCard(
+  app: PreviewPage,
+  name: string,
+  distance: number,
+) {
+  const card = app.getControl("button", matchPrefix(`${name}, `));
+  await card.hover();
+  const { x, y, width, height } = (await card.boundingBox())!;
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + width / 2 + distance, y + height / 2, {
+    steps: 10,
+  });
+}

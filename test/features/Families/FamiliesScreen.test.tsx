@@ -117,7 +117,7 @@ test("flags an edited family that gained a file in a rescan", async () => {
 
   await pressButton("More actions");
   await pressButton(/^Scan again/);
-  await pressButton("Show them");
+  await pressButton("Take a look");
 
   expect(getListedLabels()).toEqual(["agenda"]);
 });

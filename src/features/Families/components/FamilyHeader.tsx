@@ -12,12 +12,14 @@ import type { Family } from "../../../domain/model/family";
 import { DirectoryLine } from "./DirectoryLine";
 import { getFamilyChips } from "./FamilyChips";
 
+/** A longer label takes a smaller size, so that the keep stays in view. */
+const LONG_LABEL_LENGTH = 32;
+
 interface Props {
   family: Family;
   directoryText: string;
   retention: Retention | null;
-  onKeepOnlyOne: () => void;
-  onReset: () => void;
+  onEdit: (kind: "keepOnlyOne" | "confirm" | "reset") => void;
 }
 
 function RetentionBanner({
@@ -51,8 +53,7 @@ export function FamilyHeader({
   family,
   directoryText,
   retention,
-  onKeepOnlyOne,
-  onReset,
+  onEdit,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { scoreLead } = family;
@@ -62,7 +63,10 @@ export function FamilyHeader({
   return (
     <View style={styles.header}>
       <View style={styles.heading}>
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant={family.label.length > LONG_LABEL_LENGTH ? "figure" : "title"}
+        >
           {family.label}
         </Text>
         <DirectoryLine text={directoryText} />
@@ -85,7 +89,7 @@ export function FamilyHeader({
           variant="text"
           icon="restore"
           label={t("families.action.reset")}
-          onPress={onReset}
+          onPress={() => onEdit("reset")}
           style={styles.reset}
         />
       )}
@@ -95,10 +99,17 @@ export function FamilyHeader({
           icon="file-plus-outline"
           title={t("families.newFiles.title")}
           message={t("families.newFiles.detailMessage")}
+          action={{
+            label: t("families.action.confirm"),
+            onPress: () => onEdit("confirm"),
+          }}
         />
       )}
       {retention && (
-        <RetentionBanner retention={retention} onKeepOnlyOne={onKeepOnlyOne} />
+        <RetentionBanner
+          retention={retention}
+          onKeepOnlyOne={() => onEdit("keepOnlyOne")}
+        />
       )}
     </View>
   );

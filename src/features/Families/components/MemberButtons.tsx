@@ -1,22 +1,31 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "../../../common/components/Button";
 import { IconButton } from "../../../common/components/IconButton";
 import { spacing } from "../../../common/theme/tokens";
 import type { FileEntry } from "../../../domain/model/file";
 import { getRoleActions, type MemberAction } from "./memberActions";
 
+/** Fits a label's longest word. Below it, the buttons stack. */
+const MIN_BUTTON_WIDTH = 82;
+
+type ButtonAction = Exclude<MemberAction, "showMenu">;
+
 interface Props {
   file: FileEntry;
   onAction: (action: MemberAction) => void;
 }
 
+function getButtonActions(file: FileEntry): ButtonAction[] {
+  if (file.location === "review") return ["restore"];
+  return file.role === "keep" ? ["open"] : getRoleActions(file);
+}
+
 export function MemberButtons({ file, onAction }: Props): ReactElement {
   const { t } = useTranslation();
-  const isInReview = file.location === "review";
-  const actions = isInReview ? (["restore"] as const) : getRoleActions(file);
-  const hasOpenIcon = actions.length > 0;
+  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
+  const actions = getButtonActions(file);
 
   function getLabel(action: string): string {
     return t("families.action.forFile", { action, name: file.name });
@@ -25,7 +34,7 @@ export function MemberButtons({ file, onAction }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.buttons}>
-        {(hasOpenIcon ? actions : (["open"] as const)).map((action) => (
+        {actions.map((action) => (
           <Button
             key={action}
             isCompact
@@ -34,10 +43,11 @@ export function MemberButtons({ file, onAction }: Props): ReactElement {
             label={t(`families.action.${action}`)}
             accessibilityLabel={getLabel(t(`families.action.${action}`))}
             onPress={() => onAction(action)}
+            style={actions.length > 1 && [styles.pairedButton, { flexBasis }]}
           />
         ))}
       </View>
-      {hasOpenIcon && (
+      {!actions.includes("open") && (
         <IconButton
           icon="eye-outline"
           color="secondary"
@@ -45,7 +55,7 @@ export function MemberButtons({ file, onAction }: Props): ReactElement {
           onPress={() => onAction("open")}
         />
       )}
-      {!isInReview && (
+      {file.location === "original" && (
         <IconButton
           icon="dots-vertical"
           color="secondary"
@@ -60,10 +70,16 @@ export function MemberButtons({ file, onAction }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
-    alignItems: "flex-end",
+    alignItems: "center",
     paddingLeft: 14,
     paddingRight: 2,
     paddingBottom: spacing.md,
   },
   buttons: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  pairedButton: {
+    flexGrow: 1,
+    maxWidth: 200,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -81,10 +81,10 @@ export function MemberCard({
   ]);
   const accessibilityLabel = compact([
     file.name,
-    ...chips.map(({ label }) => label),
-    `${score} ${t("families.member.score")}`,
     ...details,
     directoryName,
+    `${score} ${t("families.member.score")}`,
+    ...chips.map(({ label }) => label),
   ]).join(", ");
 
   return (

@@ -104,8 +104,7 @@ export function MemberList({ family, files }: FamilyWithFiles): ReactElement {
             })
           : directoryPaths[0] || rootName
       }
-      onKeepOnlyOne={() => void submitEdit({ kind: "keepOnlyOne", familyId })}
-      onReset={() => void submitEdit({ kind: "reset", familyId })}
+      onEdit={(kind) => void submitEdit({ kind, familyId })}
     />
   );
   return (

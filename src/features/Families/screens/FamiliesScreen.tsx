@@ -1,9 +1,10 @@
-import { type ReactElement, useCallback, useMemo } from "react";
+import { type ReactElement, useCallback, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "../../../app/routes";
 import { Button } from "../../../common/components/Button";
 import { Screen } from "../../../common/components/Screen";
+import { useSnackbar } from "../../../common/hooks/useSnackbar";
 import { getFamilyTotals } from "../../../domain/families/familyList";
 import type { Family } from "../../../domain/model/family";
 import { QueryContent } from "../../Projects/components/QueryContent";
@@ -30,6 +31,10 @@ export function FamiliesScreen({
   const isSearching = query !== null;
   const hasFilters =
     totals.familyCount > 0 || !hidesSingles || filter !== "all";
+
+  // An Undo must not outlive the project's screens, which a rescan also closes.
+  const { hideSnackbar } = useSnackbar();
+  useEffect(() => hideSnackbar, [hideSnackbar]);
 
   const openFamily = useCallback(
     ({ id }: Family) =>
