@@ -23,7 +23,6 @@ interface TokenSet {
 /** Token sets that are known to be in one family, so one match is enough. */
 type Cluster = [TokenSet, ...TokenSet[]];
 
-const MIN_SIMILARITY = 0.8;
 const SIGNATURE_LENGTH = 4;
 const SIGNATURE_MULTIPLIER = 1_000_003;
 const SIGNATURE_MASK = 2 ** 30 - 1;
@@ -46,14 +45,24 @@ function createTokenSets(stems: IndexedStem[]): TokenSet[] {
   }));
 }
 
-function isSimilar(first: TokenSet, second: TokenSet): boolean {
-  const sharedCount = first.ranks.filter((rank) =>
-    second.ranks.includes(rank),
-  ).length;
-  return (
-    sharedCount / (first.ranks.length + second.ranks.length - sharedCount) >=
-    MIN_SIMILARITY
-  );
+/** A similarity of 0.8 leaves at most a ninth of the tokens of both sets unshared. */
+function isSimilar(
+  { ranks: first }: TokenSet,
+  { ranks: second }: TokenSet,
+): boolean {
+  const maxUnsharedCount = (first.length + second.length) / 9;
+  let unsharedCount = 0;
+  let firstIndex = 0;
+  let secondIndex = 0;
+  while (firstIndex < first.length || secondIndex < second.length) {
+    const firstRank = first[firstIndex] ?? Infinity;
+    const secondRank = second[secondIndex] ?? Infinity;
+    if (firstRank <= secondRank) firstIndex += 1;
+    if (secondRank <= firstRank) secondIndex += 1;
+    if (firstRank !== secondRank) unsharedCount += 1;
+    if (unsharedCount > maxUnsharedCount) return false;
+  }
+  return true;
 }
 
 /**
@@ -121,14 +130,14 @@ export function linkSimilarStems(
       ranks,
       Math.floor(ranks.length / 5),
     )) {
-      for (const cluster of clustersBySignature.get(signature) ?? []) {
+      clustersBySignature.get(signature)?.forEach((cluster) => {
         if (
           !isInFamily(cluster) &&
           cluster.some((other) => isSimilar(tokenSet, other))
         ) {
           sets.mergeSets(cluster[0].fileIndex, fileIndex);
         }
-      }
+      });
     }
     // A similar set that is no smaller lacks at most a ninth of them.
     for (const signature of getSignatures(

@@ -22,11 +22,11 @@ function encodeDate(year: number, month: number, day: number): number {
 
 /** Pass 0 for each field that the name leaves out. */
 export function createDate(year: number, month: number, day: number): NameDate {
-  const reading = encodeDate(year, month, day);
   const periodPrecision = month === 0 ? "year" : "month";
   return {
     precision: day === 0 ? periodPrecision : "day",
-    readings: [reading, reading, reading],
+    value: encodeDate(year, month, day),
+    readings: null,
   };
 }
 
@@ -42,27 +42,26 @@ export function parseDateFields(
   second: string,
   third: string,
 ): NameDate | null {
-  const yearFirst = getReading(first, second, third);
-  const dayFirst = getReading(third, second, first);
-  const monthFirst = getReading(third, first, second);
-  const fallback = yearFirst ?? dayFirst ?? monthFirst;
-  if (fallback === null) return null;
-  return {
-    precision: "day",
-    readings: [
-      yearFirst ?? fallback,
-      dayFirst ?? fallback,
-      monthFirst ?? fallback,
-    ],
-  };
+  const readings = [
+    getReading(first, second, third),
+    getReading(third, second, first),
+    getReading(third, first, second),
+  ];
+  const value = readings.find((reading) => reading !== null);
+  if (value === undefined) return null;
+  return { precision: "day", value, readings: isYear(first) ? null : readings };
 }
 
 /** `digits` is hhmm or hhmmss. */
-export function addTime(date: NameDate, digits: string): NameDate {
+export function addTime(
+  { value, readings }: NameDate,
+  digits: string,
+): NameDate {
   const time = Number(digits.padEnd(6, "0"));
   return {
     precision: "day",
-    readings: date.readings.map((reading) => reading + time),
+    value: value + time,
+    readings: readings && readings.map((reading) => reading && reading + time),
   };
 }
 
@@ -77,7 +76,7 @@ export function parseCompactDate(digits: string): NameDate | null {
   switch (digits.length) {
     case 6: {
       const date = splitAt(2, 4);
-      return date && { precision: "unknown", readings: date.readings };
+      return date && { ...date, precision: "unknown" };
     }
     case 8:
       return splitAt(4, 6) ?? splitAt(2, 4);

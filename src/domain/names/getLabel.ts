@@ -1,10 +1,30 @@
 import type { ParsedFile } from "./parseFile";
 import type { Segment } from "./segment";
 
-const EDGE_SEPARATORS_PATTERN = /^[\s_.,–—-]+|[\s_.,–—-]+$/g;
-const TRAILING_SEPARATORS_PATTERN = /[\s_.,#–—-]+$/;
+const SEPARATORS = " _.,–—-";
+const OPENING_BRACKET_PATTERN = /[([【]/;
 const EMPTY_BRACKETS_PATTERN = /[\s_-]*[([【][\s_.,-]*[)\]】]/g;
 const BRACKET_PADDING_PATTERN = /([([【])[\s_.,-]+/g;
+
+function trimSeparatorsAtStart(text: string): string {
+  let start = 0;
+  while (start < text.length && SEPARATORS.includes(text.charAt(start)))
+    start += 1;
+  return text.slice(start);
+}
+
+function trimSeparatorsAtEnd(text: string): string {
+  let end = text.length;
+  while (end > 0 && SEPARATORS.includes(text.charAt(end - 1))) end -= 1;
+  return text.slice(0, end);
+}
+
+function tidyBrackets(text: string): string {
+  if (!OPENING_BRACKET_PATTERN.test(text)) return text;
+  return text
+    .replace(EMPTY_BRACKETS_PATTERN, "")
+    .replace(BRACKET_PADDING_PATTERN, "$1");
+}
 
 function isInEveryName(segment: Segment, members: ParsedFile[]): boolean {
   return members.every(({ segments }) =>
@@ -41,14 +61,14 @@ export function getLabel(keep: ParsedFile, members: ParsedFile[]): string {
   let offset = 0;
   for (const segment of keep.segments) {
     if (isInLabel(segment, members)) continue;
-    label += title
-      .slice(offset, segment.start)
-      .replace(TRAILING_SEPARATORS_PATTERN, "");
+    const separatorStart = segment.start - segment.separator.length;
+    // The "#" of "Invoice #12" goes with its number.
+    label +=
+      title.slice(offset, separatorStart) +
+      trimSeparatorsAtEnd(segment.separator.replace("#", ""));
     offset = segment.end;
   }
-  label += title.slice(offset);
-  return label
-    .replace(EMPTY_BRACKETS_PATTERN, "")
-    .replace(BRACKET_PADDING_PATTERN, "$1")
-    .replace(EDGE_SEPARATORS_PATTERN, "");
+  return trimSeparatorsAtStart(
+    trimSeparatorsAtEnd(tidyBrackets(label + title.slice(offset))),
+  );
 }

@@ -1,21 +1,62 @@
-import { appendSpan, type Segment } from "./segment";
+import type { Segment } from "./segment";
 
-const LITERAL_MARKER_PATTERN =
-  /^(?:draft|final|signed|approved|copy|old|(?:v|rev)\d+)$/;
+const BASIC_MARKER_WORDS = new Set([
+  "draft",
+  "final",
+  "signed",
+  "approved",
+  "copy",
+  "old",
+]);
+const BASIC_VERSION_PATTERN = /^(?:v|rev)\d+ ?/;
+
+/** Joins the texts that `getText` gives, with a space at each separator or omitted segment. */
+function joinSegments(
+  segments: Segment[],
+  getText: (segment: Segment, index: number) => string,
+): string {
+  const pieces: string[] = [];
+  let previousText = "";
+  segments.forEach((segment, index) => {
+    const text = getText(segment, index);
+    if (text !== "") {
+      const isJoined = previousText !== "" && segment.separator === "";
+      pieces.push(isJoined ? pieces.pop() + text : text);
+    }
+    previousText = text;
+  });
+  return pieces.join(" ");
+}
 
 /** The words and numbers that remain of a name, separated by spaces. */
 export function getStem(segments: Segment[]): string {
-  let stem = "";
-  let isAfterGap = false;
-  for (const segment of segments) {
-    if (segment.kind !== "word" && segment.kind !== "number") {
-      isAfterGap = stem !== "";
-      continue;
-    }
-    stem = isAfterGap ? `${stem} ${segment.text}` : appendSpan(stem, segment);
-    isAfterGap = false;
+  return joinSegments(segments, ({ kind, text }) =>
+    kind === "word" || kind === "number" ? text : "",
+  );
+}
+
+/** What is left of `segment` when only the basic markers are removed. */
+function getLiteralText(segment: Segment, isLast: boolean): string {
+  const { text, separator, start } = segment;
+  switch (segment.kind) {
+    case "date":
+    case "counter":
+      return "";
+    case "version":
+      return text.replace(BASIC_VERSION_PATTERN, "");
+    case "trailingNumber":
+      return isLast && separator.endsWith("_") ? "" : text;
+    case "marker":
+    case "qualifier":
+      if (separator === "" && start > 0) return text;
+      if (BASIC_MARKER_WORDS.has(text)) return "";
+      return text
+        .split(" ")
+        .filter((word) => !BASIC_MARKER_WORDS.has(word))
+        .join(" ");
+    default:
+      return text;
   }
-  return stem;
 }
 
 /**
@@ -24,23 +65,17 @@ export function getStem(segments: Segment[]): string {
  * names, so grouping compares this stem too.
  */
 export function getLiteralStem(segments: Segment[]): string {
-  const last = segments[segments.length - 1];
-  let stem = "";
-  for (const segment of segments) {
-    const { kind, separator, text } = segment;
-    if (kind === "word") {
-      stem = appendSpan(stem, segment);
-      continue;
-    }
-    const isNumberSuffix =
-      segment === last && separator.endsWith("_") && /^\d+$/.test(text);
-    if (kind === "date" || kind === "counter" || isNumberSuffix) continue;
-    const isJoined = separator === "" && stem !== "" && kind !== "version";
-    const words = isJoined
-      ? [text]
-      : text.split(" ").filter((word) => !LITERAL_MARKER_PATTERN.test(word));
-    if (words.length > 0)
-      stem += (isJoined || stem === "" ? "" : " ") + words.join(" ");
-  }
-  return stem;
+  return joinSegments(segments, (segment, index) =>
+    getLiteralText(segment, index === segments.length - 1),
+  );
+}
+
+/** True for most names, whose literal stem then needs no second pass. */
+export function hasOnlyBasicMarkers(segments: Segment[]): boolean {
+  return segments.every(
+    (segment, index) =>
+      segment.kind === "word" ||
+      segment.kind === "number" ||
+      getLiteralText(segment, index === segments.length - 1) === "",
+  );
 }

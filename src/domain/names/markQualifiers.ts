@@ -28,7 +28,7 @@ export function markQualifiers(
   segments: Segment[],
   lastWordIndex: number,
 ): void {
-  const [first] = segments;
+  const first = segments[0];
   if (
     lastWordIndex === -1 &&
     first?.kind === "marker" &&

@@ -31,7 +31,7 @@ function markInitials(segments: Segment[], firstWordIndex: number): void {
     if (!segment || !previous || segment.kind === "number") return;
     if (segment.kind !== "word") continue;
     if (!isInitials(segment, previous)) return;
-    segments[index] = { ...segment, kind: "reviewer" };
+    segment.kind = "reviewer";
   }
 }
 
@@ -42,7 +42,7 @@ function markAgent(segments: Segment[], firstWordIndex: number): void {
     if (segment?.kind !== "word") continue;
     isInAgent ||=
       segments[index - 1]?.kind === "marker" && AGENTS.has(segment.text);
-    if (isInAgent) segments[index] = { ...segment, kind: "reviewer" };
+    if (isInAgent) segment.kind = "reviewer";
   }
 }
 

@@ -27,11 +27,11 @@ export function markTrailingNumbers(
     const previous = segments[index - 1];
     if (segment?.kind !== "number" || !previous) continue;
     if (previous.kind === "marker" && !previous.isUnambiguous) {
-      segments[index] = { ...segment, kind: "trailingNumber" };
+      segment.kind = "trailingNumber";
     } else if (isTrailing) {
       isTrailing = false;
       if (index > lastWordIndex && isDetached(segment, previous)) {
-        segments[index] = { ...segment, kind: "trailingNumber" };
+        segment.kind = "trailingNumber";
       }
     }
   }

@@ -12,31 +12,36 @@ export interface NameSignals {
   number: Version | null;
 }
 
-function parseParts(text: string): number[] {
-  return text.replace("r", "").split(" ").map(Number);
+function getTrailingNumber(segments: Segment[]): Version | null {
+  const numbers = segments.filter(
+    ({ kind }) => kind === "trailingNumber" || kind === "counter",
+  );
+  if (numbers.length === 0) return null;
+  const parts = numbers
+    .map(({ text }) => text.replace("r", ""))
+    .join(" ")
+    .split(" ");
+  return { parts: parts.map(Number), label: parts.join(".") };
 }
 
 export function getNameSignals(segments: Segment[]): NameSignals {
-  const markers: Marker[] = [];
-  let version: Version | null = null;
-  let numberParts: number[] = [];
-  for (const segment of segments) {
-    if (segment.kind === "marker" || segment.kind === "qualifier") {
-      if (!markers.includes(segment.marker)) markers.push(segment.marker);
-    } else if (segment.kind === "version") {
-      version = segment.version;
-    } else if (
-      segment.kind === "trailingNumber" ||
-      segment.kind === "counter"
-    ) {
-      numberParts = numberParts.concat(parseParts(segment.text));
+  const signals: NameSignals = { markers: [], version: null, number: null };
+  segments.forEach((segment) => {
+    switch (segment.kind) {
+      case "marker":
+      case "qualifier":
+        if (!signals.markers.includes(segment.marker))
+          signals.markers.push(segment.marker);
+        break;
+      case "version":
+        signals.version = segment.version;
+        break;
+      case "trailingNumber":
+      case "counter":
+        signals.number ??= getTrailingNumber(segments);
     }
-  }
-  const number =
-    numberParts.length > 0
-      ? { parts: numberParts, label: numberParts.join(".") }
-      : null;
-  return { markers, version, number };
+  });
+  return signals;
 }
 
 /** Combines two sets of signals. The version and number of `inner` win. */

@@ -1,6 +1,6 @@
 import type { ScannedFile } from "../model/file";
 import { getParentPath } from "../paths";
-import { getLiteralStem, getStem } from "./getStem";
+import { getLiteralStem, getStem, hasOnlyBasicMarkers } from "./getStem";
 import { getNameSignals, type NameSignals } from "./nameSignals";
 import { parseDirectory, type ParsedDirectory } from "./parseDirectory";
 import { readSegments } from "./readSegments";
@@ -23,14 +23,17 @@ export interface ParsedFile<F extends ScannedFile = ScannedFile> {
 export function parseFile<F extends ScannedFile>(file: F): ParsedFile<F> {
   const name = splitName(file.name);
   const segments = readSegments(name.title);
+  const stem = getStem(segments);
+  const literalSegments =
+    name.conflictSuffix === "" ? segments : readSegments(name.baseName);
+  const isLiteral =
+    literalSegments === segments && hasOnlyBasicMarkers(segments);
   return {
     file,
     name,
     segments,
-    stem: getStem(segments),
-    literalStem: getLiteralStem(
-      name.title === name.baseName ? segments : readSegments(name.baseName),
-    ),
+    stem,
+    literalStem: isLiteral ? stem : getLiteralStem(literalSegments),
     signals: getNameSignals(segments),
     directory: parseDirectory(getParentPath(file.relativePath)),
   };

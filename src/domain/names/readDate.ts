@@ -28,6 +28,10 @@ const MONTHS_BY_NAME = new Map(
   ),
 );
 
+export function isMonthName(word: string): boolean {
+  return MONTHS_BY_NAME.has(word);
+}
+
 function getDigits(tokens: Token[], index: number): string {
   const token = tokens[index];
   return token?.kind === "number" ? token.text : "";
@@ -84,8 +88,8 @@ function matchMonthFirstDate(tokens: Token[], index: number): DateMatch | null {
       date: createDate(Number(year), month, Number(digits)),
       endIndex: yearIndex + 1,
     };
-  const { readings } = createDate(0, month, Number(digits));
-  return { date: { precision: "unknown", readings }, endIndex: yearIndex };
+  const date = createDate(0, month, Number(digits));
+  return { date: { ...date, precision: "unknown" }, endIndex: yearIndex };
 }
 
 /** "5 May 2024", "5 de mayo", "05May24", "2024 May 5" and "2024 May". */
@@ -187,8 +191,14 @@ function matchTime(tokens: Token[], match: DateMatch): DateMatch {
   return { date: addTime(match.date, digits), endIndex: index + fieldCount };
 }
 
+/** One short number is no date, which spares most numbers every other test. */
+function isLoneNumber(tokens: Token[], index: number): boolean {
+  return index === tokens.length - 1 && getDigits(tokens, index).length < 4;
+}
+
 /** Reads the date that starts at `tokens[index]`, if one does. */
 export function readDate(tokens: Token[], index: number): DateSegment | null {
+  if (isLoneNumber(tokens, index)) return null;
   const match =
     tokens[index]?.kind === "number"
       ? (matchNumericDate(tokens, index) ??
@@ -198,5 +208,5 @@ export function readDate(tokens: Token[], index: number): DateSegment | null {
       : matchMonthFirstDate(tokens, index);
   if (!match) return null;
   const { date, endIndex } = matchTime(tokens, match);
-  return { kind: "date", date, ...joinTokens(tokens, index, endIndex) };
+  return { ...joinTokens(tokens, index, endIndex), kind: "date", date };
 }

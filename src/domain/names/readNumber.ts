@@ -45,9 +45,9 @@ export function readNumber(
   index: number,
   text: string,
 ): Segment {
-  const span = joinTokens(tokens, index, findNumberEnd(tokens, index, false));
-  const isCounter = span.separator.endsWith("(") && text[span.end] === ")";
-  return { kind: isCounter ? "counter" : "number", ...span };
+  const number = joinTokens(tokens, index, findNumberEnd(tokens, index, false));
+  const isCounter = number.separator.endsWith("(") && text[number.end] === ")";
+  return isCounter ? { ...number, kind: "counter" } : number;
 }
 
 /** Reads "v2", "v1.10" or "v2b", whose number starts at `numberIndex`. */
@@ -72,7 +72,7 @@ export function readNumberedVersion(
     version.label += suffix.text;
     endIndex += 1;
   }
-  return { kind: "version", version, ...joinTokens(tokens, index, endIndex) };
+  return { ...joinTokens(tokens, index, endIndex), kind: "version", version };
 }
 
 /** Reads "rev B", whose letter is at `letterIndex`. */
@@ -88,9 +88,9 @@ export function readLetteredVersion(
     label: `rev ${letter.toUpperCase()}`,
   };
   return {
+    ...joinTokens(tokens, index, letterIndex + 1),
     kind: "version",
     version,
-    ...joinTokens(tokens, index, letterIndex + 1),
   };
 }
 
@@ -99,9 +99,8 @@ export function readRoundNumber(
   tokens: Token[],
   index: number,
 ): Segment | null {
-  const letter = tokens[index];
-  if (letter?.text !== "r" || letter.separator === "") return null;
+  if (tokens[index]?.separator === "") return null;
   const number = tokens[index + 1];
   if (number?.kind !== "number" || number.separator !== "") return null;
-  return { kind: "number", ...joinTokens(tokens, index, index + 2) };
+  return { ...joinTokens(tokens, index, index + 2), kind: "number" };
 }

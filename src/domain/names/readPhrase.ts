@@ -32,10 +32,10 @@ function createMarker(
   isUnambiguous: boolean,
 ): MarkerSegment {
   return {
+    ...joinTokens(tokens, index, endIndex),
     kind: "marker",
     marker,
     isUnambiguous,
-    ...joinTokens(tokens, index, endIndex),
   };
 }
 

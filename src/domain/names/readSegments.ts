@@ -1,8 +1,8 @@
-import findLastIndex from "lodash/findLastIndex";
+import { PHRASES_BY_FIRST_WORD } from "./lexicon";
 import { markQualifiers } from "./markQualifiers";
 import { markReviewers } from "./markReviewers";
 import { markTrailingNumbers } from "./markTrailingNumbers";
-import { readDate } from "./readDate";
+import { isMonthName, readDate } from "./readDate";
 import { readNumber, readRoundNumber } from "./readNumber";
 import { readPhrase } from "./readPhrase";
 import type { Segment, Token } from "./segment";
@@ -16,12 +16,11 @@ function readSegment(
 ): Segment {
   if (token.kind === "number")
     return readDate(tokens, index) ?? readNumber(tokens, index, text);
-  return (
-    readPhrase(tokens, index) ??
-    readDate(tokens, index) ??
-    readRoundNumber(tokens, index) ??
-    token
-  );
+  if (PHRASES_BY_FIRST_WORD.has(token.text))
+    return readPhrase(tokens, index) ?? token;
+  if (isMonthName(token.text)) return readDate(tokens, index) ?? token;
+  if (token.text === "r") return readRoundNumber(tokens, index) ?? token;
+  return token;
 }
 
 /** Splits `text`, a name in NFKC form without its extension, into segments. */
@@ -36,7 +35,7 @@ export function readSegments(text: string): Segment[] {
     offset = segment.end;
   });
   markReviewers(segments);
-  const lastWordIndex = findLastIndex(segments, ({ kind }) => kind === "word");
+  const lastWordIndex = segments.findLastIndex(({ kind }) => kind === "word");
   markQualifiers(segments, lastWordIndex);
   markTrailingNumbers(segments, lastWordIndex);
   return segments;

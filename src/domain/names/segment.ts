@@ -1,7 +1,7 @@
 import type { Marker } from "./vocabulary/markers";
 
 /** A range of a name. */
-export interface Span {
+interface Span {
   /** Folded, with one space wherever the name has separators. */
   text: string;
   start: number;
@@ -10,8 +10,12 @@ export interface Span {
   separator: string;
 }
 
+/**
+ * A token starts as a word or a number, and its context may refine that. A
+ * counter is a number in parentheses; a reviewer is initials or "by Ana".
+ */
 export interface Token extends Span {
-  kind: "word" | "number";
+  kind: "word" | "number" | "trailingNumber" | "counter" | "reviewer";
 }
 
 export interface Version {
@@ -23,11 +27,13 @@ export interface Version {
 export interface NameDate {
   /** "unknown" where the spelling may be no day: "May 24", or the number "240105". */
   precision: "day" | "month" | "year" | "unknown";
+  /** The first possible reading, as YYYYMMDDhhmmss. */
+  value: number;
   /**
-   * The date as YYYYMMDDhhmmss when read year first, day first and month
-   * first. The three are equal unless the spelling is ambiguous.
+   * The date when read year first, day first and month first, with null for an
+   * impossible order. Null as a whole if the spelling shows its order.
    */
-  readings: number[];
+  readings: (number | null)[] | null;
 }
 
 export interface MarkerSegment extends Span {
@@ -48,17 +54,11 @@ export interface VersionSegment extends Span {
   version: Version;
 }
 
-interface SuffixSegment extends Span {
-  /** A counter is a number in parentheses; a reviewer is initials or "by Ana". */
-  kind: "trailingNumber" | "counter" | "reviewer";
-}
-
 /** One or more tokens with one meaning. Words and numbers form the stem. */
-export type Segment =
-  Token | MarkerSegment | DateSegment | VersionSegment | SuffixSegment;
+export type Segment = Token | MarkerSegment | DateSegment | VersionSegment;
 
 /** Appends the text of `span`, with a space if a separator precedes it. */
-export function appendSpan(text: string, span: Span): string {
+function appendSpan(text: string, span: Span): string {
   return text === "" || span.separator === ""
     ? text + span.text
     : `${text} ${span.text}`;
@@ -69,7 +69,7 @@ export function joinTokens(
   tokens: Token[],
   startIndex: number,
   endIndex: number,
-): Span {
+): Token {
   const first = tokens[startIndex];
   const last = tokens[endIndex - 1];
   if (!first || !last) {
@@ -77,7 +77,9 @@ export function joinTokens(
       `range ${startIndex} to ${endIndex} must lie within ${tokens.length} tokens`,
     );
   }
+  if (first === last) return first;
   return {
+    kind: first.kind,
     text: tokens.slice(startIndex, endIndex).reduce(appendSpan, ""),
     start: first.start,
     end: last.end,

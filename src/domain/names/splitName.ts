@@ -3,9 +3,9 @@ import { isAscii, normalizeText } from "./normalizeText";
 import { CONFLICT_SUFFIX_PATTERN } from "./vocabulary/markers";
 
 export interface NameParts {
-  /** The name in NFKC form, without its last extension. */
+  /** The name in NFKC form, without its extension, even a doubled one. */
   baseName: string;
-  /** `baseName` without a sync conflict suffix or a second extension. */
+  /** `baseName` without a sync conflict suffix. */
   title: string;
   /** Normalized, or "" if the name has none. */
   conflictSuffix: string;
@@ -17,7 +17,7 @@ const INVISIBLE_PATTERN = /\p{Cf}|\ufe0f/gu;
 const EXTENSION_PATTERN = /^(?!v?\d+$)[a-z\d]{1,10}$/;
 const INNER_EXTENSION_PATTERN = /\.([a-z]{3,5})(?![a-z\d])/gi;
 // Every conflict suffix holds one of these, and few other names do.
-const CONFLICT_HINT_PATTERN = /[([]|top-|ict-/i;
+const CONFLICT_HINT_PATTERN = /onfli|top-|冲突|競合/i;
 
 /** Removes invisible characters and unifies full-width and decomposed ones. */
 export function cleanName(name: string): string {
@@ -45,16 +45,15 @@ export function splitName(name: string): NameParts {
     .toLowerCase();
   const hasExtension = dotIndex > 0 && EXTENSION_PATTERN.test(extension);
   const format = getFileFormat(hasExtension ? extension : "");
-  const baseName = hasExtension ? text.slice(0, dotIndex) : text;
+  const baseName = hasExtension
+    ? removeInnerExtension(text.slice(0, dotIndex), format)
+    : text;
   const conflict = CONFLICT_HINT_PATTERN.test(baseName)
     ? CONFLICT_SUFFIX_PATTERN.exec(baseName)?.[0]
     : undefined;
   return {
     baseName,
-    title: removeInnerExtension(
-      conflict ? baseName.replace(conflict, "") : baseName,
-      format,
-    ),
+    title: conflict ? baseName.replace(conflict, "") : baseName,
     conflictSuffix: conflict ? normalizeText(conflict) : "",
     format,
   };

@@ -9,6 +9,8 @@ export interface DocumentIdentity {
   numbers: string;
   dates: string;
   format: string;
+  /** A leading "Draft" or "Final" that may be part of the title, or "". */
+  prefix: string;
   words: string;
   reviewer: string;
 }
@@ -20,8 +22,12 @@ export interface IdentifiedFile {
   revisionDate: NameDate | null;
 }
 
-export function formatDate({ readings }: NameDate): string {
-  return `${readings.join()};`;
+/** An ambiguous date equals only its own spelling. */
+export function formatDate({ value, readings }: NameDate): string {
+  const isAmbiguous = readings?.some(
+    (reading) => reading !== null && reading !== value,
+  );
+  return `${isAmbiguous ? readings?.join() : value};`;
 }
 
 /** Reads the identity from the path alone, so equal content cannot join two documents. */
@@ -32,6 +38,7 @@ export function identifyFile(member: ParsedFile): IdentifiedFile {
     numbers: "",
     dates: "",
     format: name.format.key,
+    prefix: "",
     // A name such as "---" has no segments and is its own document.
     words: segments.length === 0 ? name.title : "",
     reviewer: name.conflictSuffix,
@@ -40,8 +47,11 @@ export function identifyFile(member: ParsedFile): IdentifiedFile {
   for (const segment of segments) {
     switch (segment.kind) {
       case "word":
-      case "qualifier":
         identity.words += segment.text;
+        break;
+      case "qualifier":
+        if (segment === segments[0]) identity.prefix = segment.text;
+        else identity.words += segment.text;
         break;
       case "number":
         identity.numbers += `${segment.text}@${identity.words.length};`;
@@ -76,13 +86,11 @@ export function identifyFile(member: ParsedFile): IdentifiedFile {
   return { member, identity, revisionDate };
 }
 
-/** `dates` defaults to the identity's own. No field but `directory` can hold a "/". */
-export function getDocumentKey(
-  identity: DocumentIdentity,
-  dates = identity.dates,
-): string {
-  const { directory, numbers, format, words, reviewer } = identity;
-  return `${directory}/${words}${reviewer}/${numbers}/${dates}/${format}`;
+/** No field but `directory` can hold a "/". */
+export function getDocumentKey(identity: DocumentIdentity): string {
+  const { directory, numbers, dates, format, prefix, words, reviewer } =
+    identity;
+  return `${directory}/${prefix}${words}${reviewer}/${numbers}/${dates}/${format}`;
 }
 
 /** The first difference between two documents. */
@@ -94,5 +102,7 @@ export function getDifference(
   if (first.numbers !== second.numbers) return "differentNumber";
   if (first.dates !== second.dates) return "differentDate";
   if (first.format !== second.format) return "differentFormat";
-  return first.words === second.words ? "reviewerCopy" : "differentName";
+  const hasSameTitle =
+    first.prefix === second.prefix && first.words === second.words;
+  return hasSameTitle ? "reviewerCopy" : "differentName";
 }

@@ -1,15 +1,16 @@
 import type { RetentionReason } from "../model/file";
 import { mergeSignals, type NameSignals } from "../names/nameSignals";
 import type { ParsedFile } from "../names/parseFile";
-import { rankFiles, type ScoringContext } from "../scoring/rankFiles";
+import { findDuplicates } from "../scoring/findDuplicates";
+import {
+  rankFiles,
+  type ScoredFile,
+  type ScoringContext,
+} from "../scoring/rankFiles";
 import { getDifference } from "./documentIdentity";
 import { KeptContentIndex } from "./keptContentIndex";
 import { explainOutranking, findRetainedFiles } from "./retentionRules";
-import {
-  belongsToOriginal,
-  splitDocuments,
-  type FamilyDocument,
-} from "./splitDocuments";
+import { splitDocuments, type FamilyDocument } from "./splitDocuments";
 
 /** The default outcome for one member. The keep has neither a reason nor a successor. */
 export interface Retention {
@@ -20,44 +21,62 @@ export interface Retention {
 
 type RetentionsByMember = Map<ParsedFile, Retention>;
 
-/** Within a document, a marker directory counts as if it were in the name. */
-function getPathSignals({ signals, directory }: ParsedFile): NameSignals {
-  const isPlainDirectory = directory.markers.length === 0 && !directory.version;
-  return isPlainDirectory ? signals : mergeSignals(directory, signals);
+function isInMarkerDirectory({ directory }: ParsedFile): boolean {
+  return directory.markers.length > 0 || directory.version !== null;
 }
 
-/** Retains the document's best file and those that it does not safely supersede. */
-function planDocument(
-  document: FamilyDocument,
-  difference: RetentionReason | null,
-  keep: ParsedFile,
+/** Within a document, a marker directory counts as if it were in the name. */
+function getPathSignals(member: ParsedFile): NameSignals {
+  return isInMarkerDirectory(member)
+    ? mergeSignals(member.directory, member.signals)
+    : member.signals;
+}
+
+/** Scores a document's files against each other, unless `familyRanking` already does. */
+function rankDocument(
+  { members }: FamilyDocument,
+  familyRanking: ScoredFile[],
   context: ScoringContext,
+): ScoredFile[] {
+  const isWholeFamily =
+    members.length === familyRanking.length &&
+    !members.some(isInMarkerDirectory);
+  if (isWholeFamily) return familyRanking;
+  const documentContext =
+    context.duplicates.size > 0
+      ? { ...context, ...findDuplicates(members) }
+      : context;
+  return rankFiles(members, getPathSignals, documentContext);
+}
+
+function retainFile(
+  member: ParsedFile,
+  documentKey: string,
+  reason: RetentionReason | null,
   retentions: RetentionsByMember,
 ): void {
-  const files = rankFiles(document.members, getPathSignals, context);
-  const [best] = files;
+  retentions.set(member, { documentKey, reason, supersededBy: null });
+}
+
+/** Retains a document's best file and those that it does not safely supersede. */
+function planDocument(
+  documentKey: string,
+  files: ScoredFile[],
+  bestReason: RetentionReason | null,
+  retentions: RetentionsByMember,
+): void {
+  const best = files[0];
   if (!best) return;
-  const reasonsByMember =
-    files.length > 1 ? findRetainedFiles(files, best) : undefined;
-  // Another document can hold the family's highest version or newest date, so
-  // the keep is not always the best file of its own document.
-  const outrankedKeep = files.find(
-    ({ member }, index) => index > 0 && member === keep,
-  );
-  const bestReason = outrankedKeep
-    ? explainOutranking(best, outrankedKeep)
-    : difference;
+  const reasonsByMember = findRetainedFiles(files, best);
   for (const { member } of files) {
-    const reason =
-      member === best.member
-        ? bestReason
-        : (reasonsByMember?.get(member) ?? null);
+    const reason = reasonsByMember.get(member) ?? null;
     retentions.set(member, {
-      documentKey: document.key,
-      reason: member === keep ? null : reason,
-      supersededBy: member === keep || reason ? null : best.member,
+      documentKey,
+      reason,
+      supersededBy: reason ? null : best.member,
     });
   }
+  retainFile(best.member, documentKey, bestReason, retentions);
 }
 
 /** Stages each retained file whose bytes a better kept file has. */
@@ -84,39 +103,44 @@ function stageDuplicates(
 
 /**
  * Decides which members the default plan stages: only those that a kept file
- * supersedes. `rankedMembers` is best first, and `duplicates` holds those whose
- * bytes another member has.
+ * supersedes. `familyRanking` is best first.
  */
 export function planRetention(
-  rankedMembers: ParsedFile[],
-  duplicates: ReadonlySet<ParsedFile>,
-  familyContext: ScoringContext,
+  familyRanking: ScoredFile[],
+  context: ScoringContext,
 ): ReadonlyMap<ParsedFile, Retention> {
-  const context = {
-    weights: familyContext.weights,
-    originalsByCopy: new Map(
-      [...familyContext.originalsByCopy].filter(([copy, original]) =>
-        belongsToOriginal(copy, original),
-      ),
-    ),
-  };
+  const members = familyRanking.map(({ member }) => member);
+  const documents = splitDocuments(members, context.originalsByCopy);
   const retentions: RetentionsByMember = new Map();
-  const documents = splitDocuments(rankedMembers, context.originalsByCopy);
   // Documents are in order of their first member, so the keep's comes first.
-  const [keep] = rankedMembers;
-  const [keepDocument] = documents;
+  const keep = members[0];
+  const keepDocument = documents[0];
   if (!keep || !keepDocument) return retentions;
+
   for (const document of documents) {
     const difference =
       document === keepDocument
         ? null
         : getDifference(document.identity, keepDocument.identity);
-    planDocument(document, difference, keep, context, retentions);
-  }
-  if (duplicates.size > 0)
-    stageDuplicates(
-      rankedMembers.filter((member) => duplicates.has(member)),
+    const firstMember = document.members[0];
+    if (firstMember && document.members.length === 1) {
+      retainFile(firstMember, document.key, difference, retentions);
+      continue;
+    }
+    const files = rankDocument(document, familyRanking, context);
+    planDocument(
+      document.key,
+      files,
+      difference ?? explainOutranking(files, keep),
       retentions,
     );
+  }
+  retainFile(keep, keepDocument.key, null, retentions);
+  if (context.duplicates.size > 0) {
+    stageDuplicates(
+      members.filter((member) => context.duplicates.has(member)),
+      retentions,
+    );
+  }
   return retentions;
 }

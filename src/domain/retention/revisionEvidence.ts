@@ -1,6 +1,6 @@
 // A number or a date identifies a document unless a rule here shows that it
 // only counts revisions.
-import findLast from "lodash/findLast";
+
 import {
   getDocumentKind,
   isRevisedKind,
@@ -71,7 +71,7 @@ function hasStageMarker({ segments }: ParsedFile): boolean {
 
 /** "Grant proposal" is a proposal, but "Proposal workshop" is a workshop. */
 function endsWithRevisedKind({ segments }: ParsedFile): boolean {
-  return isRevisedKind(findLast(segments, ({ kind }) => kind === "word"));
+  return isRevisedKind(segments.findLast(({ kind }) => kind === "word"));
 }
 
 /** The longer the period that a date names, the more evidence it needs. */

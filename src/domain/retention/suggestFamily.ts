@@ -3,7 +3,7 @@ import type { FileAssessment, FileRole, ScannedFile } from "../model/file";
 import type { WeightsByMarker } from "../model/memory";
 import { getLabel } from "../names/getLabel";
 import type { ParsedFile } from "../names/parseFile";
-import { findDuplicateGroups, findOriginals } from "../scoring/findDuplicates";
+import { findDuplicates } from "../scoring/findDuplicates";
 import { getConfidence } from "../scoring/getConfidence";
 import { rankFiles, type ScoredFile } from "../scoring/rankFiles";
 import { planRetention, type Retention } from "./planRetention";
@@ -59,22 +59,16 @@ export function suggestFamily<F extends ScannedFile>(
   members: ParsedFile<F>[],
   weights: WeightsByMarker,
 ): FamilySuggestion<F> {
-  const duplicateGroups = findDuplicateGroups(members);
-  const duplicates = new Set(duplicateGroups.flat());
-  const context = { weights, originalsByCopy: findOriginals(duplicateGroups) };
+  const { duplicates, originalsByCopy, redundantCopies } =
+    findDuplicates(members);
+  const context = { weights, duplicates, originalsByCopy, redundantCopies };
   const ranked = rankFiles(members, ({ signals }) => signals, context);
   const keep = ranked[0];
   const runnerUp = ranked[1];
   if (!keep)
     throw new RangeError("members must hold at least one file, received 0");
 
-  const retentions =
-    runnerUp &&
-    planRetention(
-      ranked.map(({ member }) => member),
-      duplicates,
-      context,
-    );
+  const retentions = runnerUp && planRetention(ranked, context);
   const scoreLead = runnerUp ? keep.score - runnerUp.score : null;
   return {
     label: getLabel(keep.member, members),

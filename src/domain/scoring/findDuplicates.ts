@@ -3,19 +3,34 @@ import type { ParsedFile } from "../names/parseFile";
 import type { Segment } from "../names/segment";
 import { comparePaths } from "./comparePaths";
 
-/** Maps each redundant copy to its original. */
 export type OriginalsByCopy = ReadonlyMap<ParsedFile, ParsedFile>;
+
+export interface Duplicates {
+  /** The members whose non-empty content another member has. */
+  duplicates: ReadonlySet<ParsedFile>;
+  /** The duplicates whose name only adds a copy marker to their original's. */
+  originalsByCopy: OriginalsByCopy;
+  /** Those copies, and the archived duplicates of a file that is not archived. */
+  redundantCopies: ReadonlySet<ParsedFile>;
+}
+
+const NO_DUPLICATES: Duplicates = {
+  duplicates: new Set(),
+  originalsByCopy: new Map(),
+  redundantCopies: new Set(),
+};
 
 /** The groups of two or more members that have the same non-empty content. */
 export function findDuplicateGroups<P extends ParsedFile>(members: P[]): P[][] {
-  if (members.length < 2) return [];
+  if (new Set(members.map(({ file }) => file.sha256)).size === members.length)
+    return [];
   const nonEmptyMembers = members.filter(({ file }) => file.sizeBytes > 0);
   return [
     ...groupByKey(nonEmptyMembers, ({ file }) => file.sha256).values(),
   ].filter((group) => group.length > 1);
 }
 
-export function isArchived({ directory }: ParsedFile): boolean {
+function isArchived({ directory }: ParsedFile): boolean {
   return directory.markers.includes("old");
 }
 
@@ -51,48 +66,44 @@ function getOriginalNames({ segments, name }: ParsedFile): string[] {
   return names;
 }
 
-function addOriginals(
-  group: ParsedFile[],
-  originalsByCopy: Map<ParsedFile, ParsedFile>,
-): void {
+/** Pairs each copy in `group` with its original, preferring one in its own directory. */
+function findOriginals(group: ParsedFile[]): [ParsedFile, ParsedFile][] {
+  const current = group.filter((member) => !isArchived(member));
+  const candidates = (current.length > 0 ? current : group).filter(
+    ({ name }) => name.conflictSuffix === "",
+  );
   // Each candidate is listed under its name, and under its directory and name.
   const candidatesByKey = new Map<string, ParsedFile>();
-  const current = group.filter((member) => !isArchived(member));
-  const candidates = (current.length > 0 ? current : group).sort(comparePaths);
-  for (const member of candidates.filter(
-    ({ name }) => name.conflictSuffix === "",
-  )) {
-    const name = joinSegments(member.segments);
+  for (const candidate of candidates.sort(comparePaths)) {
+    const name = joinSegments(candidate.segments);
     candidatesByKey
-      .set(name, member)
-      .set(`${member.directory.key}/${name}`, member);
+      .set(name, candidate)
+      .set(`${candidate.directory.key}/${name}`, candidate);
   }
-  for (const member of group) {
-    const isArchivedCopy = current.length > 0 && isArchived(member);
+  return group.flatMap((member): [ParsedFile, ParsedFile][] => {
     const names = getOriginalNames(member);
-    if (isArchivedCopy) names.push(joinSegments(member.segments));
-    const keys = [
-      ...names.map((name) => `${member.directory.key}/${name}`),
-      ...names,
-    ];
-    const namedOriginal = keys
-      .map((key) => candidatesByKey.get(key))
-      .find(Boolean);
-    const original =
-      namedOriginal ?? (isArchivedCopy ? candidates[0] : undefined);
-    if (original) originalsByCopy.set(member, original);
-  }
+    const keys = names
+      .map((name) => `${member.directory.key}/${name}`)
+      .concat(names);
+    const original = keys.map((key) => candidatesByKey.get(key)).find(Boolean);
+    return original ? [[member, original]] : [];
+  });
 }
 
-/**
- * Finds the redundant copies: exact duplicates whose name only adds a copy
- * marker to their original's, or that are in an archive directory.
- */
-export function findOriginals(
-  duplicateGroups: ParsedFile[][],
-): OriginalsByCopy {
-  const originalsByCopy = new Map<ParsedFile, ParsedFile>();
-  for (const group of duplicateGroups)
-    addOriginals([...group], originalsByCopy);
-  return originalsByCopy;
+function findArchivedCopies(group: ParsedFile[]): ParsedFile[] {
+  return group.every(isArchived) ? [] : group.filter(isArchived);
+}
+
+export function findDuplicates(members: ParsedFile[]): Duplicates {
+  const groups = members.length > 1 ? findDuplicateGroups(members) : [];
+  if (groups.length === 0) return NO_DUPLICATES;
+  const originalsByCopy = new Map(groups.flatMap(findOriginals));
+  return {
+    duplicates: new Set(groups.flat()),
+    originalsByCopy,
+    redundantCopies: new Set([
+      ...originalsByCopy.keys(),
+      ...groups.flatMap(findArchivedCopies),
+    ]),
+  };
 }

@@ -4,7 +4,7 @@ import type { NameSignals } from "../names/nameSignals";
 import type { ParsedFile } from "../names/parseFile";
 import { compareVersions, type Version } from "../names/segment";
 import { comparePaths } from "./comparePaths";
-import { findDuplicateGroups, type OriginalsByCopy } from "./findDuplicates";
+import { findDuplicateGroups, type Duplicates } from "./findDuplicates";
 import { getMarkerReasons } from "./getMarkerReasons";
 
 export interface ScoredFile<P extends ParsedFile = ParsedFile> {
@@ -18,9 +18,8 @@ export interface ScoredFile<P extends ParsedFile = ParsedFile> {
   reasons: ScoreReason[];
 }
 
-export interface ScoringContext {
+export interface ScoringContext extends Duplicates {
   weights: WeightsByMarker;
-  originalsByCopy: OriginalsByCopy;
 }
 
 const HIGHEST_VERSION_POINTS = 20;
@@ -83,11 +82,11 @@ export function compareDates(first: ParsedFile, second: ParsedFile): number {
 /** Every exact duplicate except the oldest. On equal dates an original is the older. */
 function findLaterDuplicates(
   members: ParsedFile[],
-  originalsByCopy: OriginalsByCopy,
+  redundantCopies: ReadonlySet<ParsedFile>,
 ): ParsedFile[] {
   const compareAge = (first: ParsedFile, second: ParsedFile): number =>
     compareDates(first, second) ||
-    Number(originalsByCopy.has(first)) - Number(originalsByCopy.has(second)) ||
+    Number(redundantCopies.has(first)) - Number(redundantCopies.has(second)) ||
     comparePaths(first, second);
   return findDuplicateGroups(members).flatMap((group) =>
     group.sort(compareAge).slice(1),
@@ -97,10 +96,10 @@ function findLaterDuplicates(
 function addDuplicatePoints(
   files: ScoredFile[],
   members: ParsedFile[],
-  originalsByCopy: OriginalsByCopy,
+  redundantCopies: ReadonlySet<ParsedFile>,
 ): void {
   const laterDuplicates = new Set(
-    findLaterDuplicates(members, originalsByCopy),
+    findLaterDuplicates(members, redundantCopies),
   );
   for (const scored of files) {
     if (!laterDuplicates.has(scored.member)) continue;
@@ -125,7 +124,7 @@ function compareRank(first: ScoredFile, second: ScoredFile): number {
 export function rankFiles<P extends ParsedFile>(
   members: P[],
   getSignals: (member: P) => NameSignals,
-  { weights, originalsByCopy }: ScoringContext,
+  { weights, duplicates, redundantCopies }: ScoringContext,
 ): ScoredFile<P>[] {
   const files = members.map((member): ScoredFile<P> => {
     const signals = getSignals(member);
@@ -135,7 +134,7 @@ export function rankFiles<P extends ParsedFile>(
       member,
       signals,
       version: signals.version,
-      isRedundantCopy: originalsByCopy.has(member),
+      isRedundantCopy: redundantCopies.has(member),
       score,
       reasons,
     };
@@ -147,6 +146,11 @@ export function rankFiles<P extends ParsedFile>(
   addVersionPoints(contenders);
   addRecencyPoints(contenders);
   if (files.length === 1) return files;
-  addDuplicatePoints(files, members, originalsByCopy);
+  if (duplicates.size > 0)
+    addDuplicatePoints(
+      files,
+      members.filter((member) => duplicates.has(member)),
+      redundantCopies,
+    );
   return files.sort(compareRank);
 }
