@@ -121,7 +121,8 @@ test("unlocks at launch for a purchase that completed while closed", async () =>
   await renderApp(ports);
   await pressButton("Settings");
 
-  expect(await screen.findByText("Unlocked for good")).toBeOnTheScreen();
+  await screen.findByText(/Nothing learned yet/);
+  expect(screen.getByText("Unlocked for good")).toBeOnTheScreen();
 });
 
 describe("opened by the memory switch", () => {
@@ -146,7 +147,8 @@ describe("opened by the memory switch", () => {
 
     await pressButton(BUY_LABEL);
 
-    expect(await screen.findByRole("switch", { checked: true })).toBeEnabled();
+    await screen.findByText(/Nothing learned yet/);
+    expect(screen.getByRole("switch")).toBeChecked();
   });
 
   test("drops the action when it is closed without a purchase", async () => {

@@ -36,9 +36,10 @@ export function MemoryWeights(): ReactElement {
     );
   }
 
-  const weights = Array.from(query.data ?? [])
-    .map(([marker, weight]) => ({ marker, weight }))
-    .filter(({ weight }) => weight !== 0);
+  const weights = Array.from(query.data ?? [], ([marker, weight]) => ({
+    marker,
+    weight,
+  }));
   if (weights.length === 0) {
     return (
       <Text variant="detail" color="secondary">

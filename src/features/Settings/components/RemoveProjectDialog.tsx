@@ -7,6 +7,12 @@ import type { ProjectSummary } from "../../../domain/model/project";
 import { useProjectNavigation } from "../../Projects/hooks/useProjectNavigation";
 import { useProjectRemoval } from "../hooks/useProjectRemoval";
 
+/** What the user can do first, while the project still has files in Review. */
+const PRECAUTIONS = [
+  { labelKey: "restoreFirst", icon: "restore", routeName: "History" },
+  { labelKey: "exportFirst", icon: "export-variant", routeName: "Export" },
+] as const;
+
 interface Props<Project> {
   project: Project;
   onDismiss: () => void;
@@ -28,11 +34,6 @@ function Confirmation({
   const { openProjectScreen } = useProjectNavigation();
   const removal = useProjectRemoval(project, onDismiss);
   const hasStagedFiles = project.reviewFileCount > 0;
-
-  function openScreen(routeName: "History" | "Export"): void {
-    onDismiss();
-    openProjectScreen(project.id, routeName);
-  }
 
   return (
     <Dialog
@@ -63,26 +64,21 @@ function Confirmation({
           {t("settings.removeProject.freeProjectUsed")}
         </Text>
       )}
-      {hasStagedFiles && (
-        <>
+      {hasStagedFiles &&
+        PRECAUTIONS.map(({ labelKey, icon, routeName }) => (
           <Button
+            key={routeName}
             isCompact
             variant="tonal"
-            icon="restore"
-            label={t("settings.removeProject.restoreFirst")}
+            icon={icon}
+            label={t(`settings.removeProject.${labelKey}`)}
             isDisabled={removal.isRemoving}
-            onPress={() => openScreen("History")}
+            onPress={() => {
+              onDismiss();
+              openProjectScreen(project.id, routeName);
+            }}
           />
-          <Button
-            isCompact
-            variant="tonal"
-            icon="export-variant"
-            label={t("settings.removeProject.exportFirst")}
-            isDisabled={removal.isRemoving}
-            onPress={() => openScreen("Export")}
-          />
-        </>
-      )}
+        ))}
     </Dialog>
   );
 }

@@ -18,7 +18,7 @@ export function useBillingConnection(): void {
     }
 
     const unsubscribe = watchPurchases(services, refreshEntitlement);
-    // A payment that clears while the app is in the background may send no event.
+    // A payment that clears in the background may send no event.
     const subscription = AppState.addEventListener("change", (state) => {
       if (state === "active") void syncEntitlement();
     });
