@@ -6,7 +6,7 @@ import {
   useState,
 } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import type { PDFDocumentProxy } from "unpdf/pdfjs";
+import type { PDFDocumentProxy } from "pdfjs-dist";
 import type { PdfViewProps } from "../../src/application/ports/export";
 
 const PAGE_GAP = 12;
@@ -14,7 +14,9 @@ const A4_HEIGHT_RATIO = Math.SQRT2;
 const RENDER_SCALE = 2;
 
 async function loadDocument(uri: string): Promise<PDFDocumentProxy> {
-  const { getDocument } = await import("unpdf/pdfjs");
+  const { getDocument } = await import("pdfjs-dist/legacy/build/pdf.mjs");
+  // With the worker's module loaded, PDF.js runs it on the main thread.
+  await import("pdfjs-dist/legacy/build/pdf.worker.mjs");
   const response = await fetch(uri);
   return getDocument({ data: await response.arrayBuffer() }).promise;
 }

@@ -125,6 +125,7 @@ export const audit: Translation<typeof english> = {
       moveToFamily: "Anderer Familie zugeordnet",
       split: "In neue Familie abgetrennt",
       keepOnlyOne: "Nur eine Version behalten",
+      confirm: "Neue Dateien bestätigt",
       keepAll: "Alle Dateien behalten",
       reset: "Auf Vorschlag zurückgesetzt",
       keepDirectory: "Ordner unverändert gelassen",

@@ -122,6 +122,7 @@ export const audit = {
       moveToFamily: "Moved to another family",
       split: "Split into a new family",
       keepOnlyOne: "Kept only one version",
+      confirm: "Confirmed the new files",
       keepAll: "Kept all files",
       reset: "Reset to the suggestion",
       keepDirectory: "Left the folder alone",

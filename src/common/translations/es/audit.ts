@@ -125,6 +125,7 @@ export const audit: Translation<typeof english> = {
       moveToFamily: "Movido a otra familia",
       split: "Separado en una familia nueva",
       keepOnlyOne: "Conservada una sola versión",
+      confirm: "Archivos nuevos confirmados",
       keepAll: "Conservados todos los archivos",
       reset: "Restablecida la sugerencia",
       keepDirectory: "Carpeta dejada como está",

@@ -125,6 +125,7 @@ export const audit: Translation<typeof english> = {
       moveToFamily: "Déplacé dans une autre famille",
       split: "Séparé dans une nouvelle famille",
       keepOnlyOne: "Une seule version conservée",
+      confirm: "Nouveaux fichiers confirmés",
       keepAll: "Tous les fichiers conservés",
       reset: "Suggestion rétablie",
       keepDirectory: "Dossier laissé tel quel",
