@@ -11,6 +11,7 @@ import { Touchable } from "./Touchable";
 const LABEL_COLORS = {
   primary: "onPrimary",
   tonal: "accent",
+  outlined: "primary",
   text: "primary",
   destructive: "error",
 } satisfies Record<string, TextColor>;
@@ -103,6 +104,11 @@ const useStyles = createThemedStyles((palette) => ({
   compactLabel: { fontSize: 14 },
   primary: { backgroundColor: palette.primary },
   tonal: { backgroundColor: palette.tones.accent.container },
+  outlined: {
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
   text: { backgroundColor: "transparent" },
   destructive: { backgroundColor: palette.tones.error.container },
   disabled: { backgroundColor: palette.tones.neutral.container },

@@ -3,12 +3,20 @@ import sumBy from "lodash/sumBy";
 import type { MoveRecord } from "../../domain/model/move";
 import type { CleanupPlan, PlannedMove } from "../../domain/model/plan";
 
+const STORAGE_ERROR_CODES = [
+  "readOnly",
+  "storageFull",
+  "moveUnsupported",
+] as const;
+
 export interface MoveOutcome {
   kind: "allMoved" | "someFailed" | "noneMoved" | "stopped";
   movedCount: number;
   movedBytes: number;
   failures: MoveRecord[];
   remainingCount: number;
+  /** Set when one fault of the whole storage failed every file. */
+  storageErrorCode?: (typeof STORAGE_ERROR_CODES)[number];
 }
 
 /** The moves of `plan` that have no record yet. */
@@ -43,5 +51,10 @@ export function getMoveOutcome(
     movedBytes: sumBy(moved, "sizeBytes"),
     failures,
     remainingCount,
+    storageErrorCode: STORAGE_ERROR_CODES.find(
+      (code) =>
+        records.length > 0 &&
+        records.every(({ error }) => error?.code === code),
+    ),
   };
 }

@@ -1,11 +1,11 @@
+import escapeRegExp from "lodash/escapeRegExp";
 import type { PreviewPage } from "./PreviewPage";
 
 const PLACEHOLDER = "987";
 
 /** Matches a translation with any value in place of PLACEHOLDER. */
 function matchAnyValue(text: string): RegExp {
-  const escapedText = text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
-  return new RegExp(`^${escapedText.replace(PLACEHOLDER, ".+")}$`);
+  return new RegExp(`^${escapeRegExp(text).replace(PLACEHOLDER, ".+")}$`);
 }
 
 const ANY_COUNT = { count: Number(PLACEHOLDER) };

@@ -59,7 +59,7 @@ export const plan: Translation<typeof english> = {
   moving: {
     title: "Wird nach Review verschoben",
     checking: "Dateien werden geprüft",
-    note: "Jede Datei wird vorher geprüft. Du kannst jederzeit anhalten.",
+    note: "Jede Datei wird vorher geprüft.",
   },
   batch: {
     stop: "Anhalten",
@@ -81,6 +81,7 @@ export const plan: Translation<typeof english> = {
     failures_one: "{{count, number}} Datei wurde nicht verschoben",
     failures_other: "{{count, number}} Dateien wurden nicht verschoben",
     continue: "Fortsetzen",
+    finishLater: "Später fortsetzen",
     showNewPlan: "Neuen Plan zeigen",
     scanAgainHint: "Danach die übrigen verschieben",
     viewHistory: "Verlauf ansehen",

@@ -56,7 +56,7 @@ export const plan = {
   moving: {
     title: "Moving to Review",
     checking: "Checking your files",
-    note: "Each file is checked before it moves. You can stop at any time.",
+    note: "Each file is checked before it moves.",
   },
   batch: {
     stop: "Stop",
@@ -78,6 +78,7 @@ export const plan = {
     failures_one: "{{count, number}} file was not moved",
     failures_other: "{{count, number}} files were not moved",
     continue: "Continue",
+    finishLater: "Finish later",
     showNewPlan: "Show the new plan",
     scanAgainHint: "Then move the files that stayed",
     viewHistory: "View history",

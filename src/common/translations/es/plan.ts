@@ -59,7 +59,7 @@ export const plan: Translation<typeof english> = {
   moving: {
     title: "Moviendo a Review",
     checking: "Comprobando tus archivos",
-    note: "Cada archivo se comprueba antes de moverlo. Puedes parar cuando quieras.",
+    note: "Cada archivo se comprueba antes de moverlo.",
   },
   batch: {
     stop: "Detener",
@@ -81,6 +81,7 @@ export const plan: Translation<typeof english> = {
     failures_one: "{{count, number}} archivo no se movió",
     failures_other: "{{count, number}} archivos no se movieron",
     continue: "Continuar",
+    finishLater: "Terminar más tarde",
     showNewPlan: "Ver el nuevo plan",
     scanAgainHint: "Y mueve después los que quedaron",
     viewHistory: "Ver historial",

@@ -59,7 +59,7 @@ export const plan: Translation<typeof english> = {
   moving: {
     title: "Déplacement vers Review",
     checking: "Vérification de vos fichiers",
-    note: "Chaque fichier est vérifié avant d’être déplacé. Vous pouvez arrêter à tout moment.",
+    note: "Chaque fichier est vérifié avant d’être déplacé.",
   },
   batch: {
     stop: "Arrêter",
@@ -82,6 +82,7 @@ export const plan: Translation<typeof english> = {
     failures_one: "{{count, number}} fichier n’a pas été déplacé",
     failures_other: "{{count, number}} fichiers n’ont pas été déplacés",
     continue: "Continuer",
+    finishLater: "Terminer plus tard",
     showNewPlan: "Voir le nouveau plan",
     scanAgainHint: "Puis déplacez les fichiers restants",
     viewHistory: "Voir l’historique",

@@ -1,5 +1,5 @@
 import sumBy from "lodash/sumBy";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "../../../app/routes";
@@ -20,8 +20,12 @@ import { HistoryList } from "../components/HistoryList";
 import { ItemDetailsSheet } from "../components/ItemDetailsSheet";
 import { RestoreProgress } from "../components/RestoreProgress";
 import { type BatchSummary, countRestorable } from "../historyRows";
+import { useDelayedFlag } from "../hooks/useDelayedFlag";
 import { type ProjectHistory, useHistory } from "../hooks/useHistory";
 import { useRestore } from "../hooks/useRestore";
+
+/** A quicker restore ends before its progress could be read. */
+const PROGRESS_DELAY_MS = 300;
 
 export function HistoryScreen({ route }: ScreenProps<"History">): ReactElement {
   const { projectId } = route.params;
@@ -36,7 +40,8 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactElement {
   const { startRestore, ...batch } = useRestore(projectId, () =>
     setIsProblemFilterOn(true),
   );
-  const listQuery = useDeferredValue(query ?? "");
+  const showsProgress = useDelayedFlag(batch.isRunning, PROGRESS_DELAY_MS);
+  const listQuery = query ?? "";
   const batches = historyQuery.data?.batches ?? [];
   const problemCount = sumBy(
     batches,
@@ -120,7 +125,7 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactElement {
           />
         )
       }
-      footer={batch.isRunning && <RestoreProgress batch={batch} />}
+      footer={showsProgress && <RestoreProgress batch={batch} />}
     >
       <QueryContent query={historyQuery}>{renderHistory}</QueryContent>
       {pendingBatch && (

@@ -62,7 +62,8 @@ export function MoveSummary({
   const { t } = useTranslation();
   const size = useFormatter().formatBytes(outcome.movedBytes);
   const { title, message } = describeOutcome(t, outcome, size, location);
-  const errorMessage = errorCode && t(`errors.${errorCode}`);
+  const causeCode = errorCode ?? outcome.storageErrorCode;
+  const errorMessage = causeCode && t(`errors.${causeCode}`);
   const failedCount = outcome.failures.length;
   const failureMessage =
     failedCount > 0 && t("plan.result.failures", { count: failedCount });

@@ -6,7 +6,8 @@ import Animated, {
 } from "react-native-reanimated";
 import { spacing, TOUCH_TARGET_SIZE } from "../../../common/theme/tokens";
 
-const INDENT_WIDTH = 8;
+/** A share of the pane's width, so a narrow pane keeps room for the name. */
+const INDENT_PERCENT = 5;
 
 interface Props {
   /** The original pane's share of the width, from 0 to 100. */
@@ -26,13 +27,17 @@ export function PaneCells({
   const widthStyle = useAnimatedStyle(() => ({
     width: `${dividerPercent.get()}%`,
   }));
-  const indent = { paddingLeft: spacing.sm + 2 + depth * INDENT_WIDTH };
+  const indent = <View style={{ width: `${depth * INDENT_PERCENT}%` }} />;
   return (
     <View style={styles.row}>
-      <Animated.View style={[styles.cell, indent, widthStyle]}>
+      <Animated.View style={[styles.cell, widthStyle]}>
+        {indent}
         {original}
       </Animated.View>
-      <View style={[styles.cell, styles.reviewCell, indent]}>{review}</View>
+      <View style={[styles.cell, styles.reviewCell]}>
+        {indent}
+        {review}
+      </View>
     </View>
   );
 }
@@ -44,6 +49,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 6,
     paddingVertical: 6,
+    paddingLeft: spacing.xs,
     paddingRight: 6,
   },
   reviewCell: { flex: 1 },

@@ -24,9 +24,9 @@ import {
 } from "../../../common/theme/tokens";
 
 export const CENTER_PERCENT = 50;
-const MIN_PERCENT = 30;
-const MAX_PERCENT = 70;
-const STEP_PERCENT = 20;
+const MIN_PANE_PERCENT = 30;
+/** In a narrower pane, file names would break inside their words. */
+const MIN_PANE_WIDTH = 132;
 const DRAG_THRESHOLD = 4;
 const PRESSED_SCALE = 1.25;
 const ACCESSIBILITY_ACTIONS = [
@@ -50,22 +50,30 @@ export function PaneDivider({
   const styles = useStyles();
   const [settledPercent, setSettledPercent] = useState(CENTER_PERCENT);
   const isPressed = useSharedValue(false);
+  const minPercent = clamp(
+    Math.round((100 * MIN_PANE_WIDTH) / totalWidth),
+    MIN_PANE_PERCENT,
+    CENTER_PERCENT,
+  );
+  const maxPercent = 100 - minPercent;
+  const nextPercent =
+    settledPercent < CENTER_PERCENT ? CENTER_PERCENT : maxPercent;
+  const previousPercent =
+    settledPercent > CENTER_PERCENT ? CENTER_PERCENT : minPercent;
 
   function moveDivider(percent: number): void {
-    const targetPercent = clamp(percent, MIN_PERCENT, MAX_PERCENT);
-    dividerPercent.set(withTiming(targetPercent, { duration: TRANSITION_MS }));
-    setSettledPercent(targetPercent);
+    dividerPercent.set(withTiming(percent, { duration: TRANSITION_MS }));
+    setSettledPercent(percent);
   }
 
   function cycleDivider(): void {
-    const isAtEnd = settledPercent >= MAX_PERCENT;
-    moveDivider(isAtEnd ? MIN_PERCENT : settledPercent + STEP_PERCENT);
+    moveDivider(settledPercent >= maxPercent ? minPercent : nextPercent);
   }
 
   function runAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === "activate") return cycleDivider();
-    const direction = nativeEvent.actionName === "increment" ? 1 : -1;
-    moveDivider(settledPercent + direction * STEP_PERCENT);
+    const isIncrement = nativeEvent.actionName === "increment";
+    moveDivider(isIncrement ? nextPercent : previousPercent);
   }
 
   const drag = usePanGesture({
@@ -75,7 +83,7 @@ export function PaneDivider({
     },
     onUpdate: ({ translationX }) => {
       const percent = settledPercent + (100 * translationX) / totalWidth;
-      dividerPercent.set(clamp(percent, MIN_PERCENT, MAX_PERCENT));
+      dividerPercent.set(clamp(percent, minPercent, maxPercent));
     },
     onDeactivate: () => {
       scheduleOnRN(setSettledPercent, Math.round(dividerPercent.get()));
@@ -104,8 +112,8 @@ export function PaneDivider({
           accessible
           role="slider"
           accessibilityLabel={t("plan.panes.divider")}
-          aria-valuemin={MIN_PERCENT}
-          aria-valuemax={MAX_PERCENT}
+          aria-valuemin={minPercent}
+          aria-valuemax={maxPercent}
           aria-valuenow={settledPercent}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={runAction}

@@ -9,6 +9,7 @@ import { Text } from "../../../common/components/Text";
 import { Touchable } from "../../../common/components/Touchable";
 import { createThemedStyles } from "../../../common/theme/createThemedStyles";
 import { spacing } from "../../../common/theme/tokens";
+import { addLineBreaks } from "../addLineBreaks";
 import { isLeftAlone, type PlanDirectory } from "../planTree";
 import { PaneCells } from "./PaneCells";
 import { ReviewName } from "./ReviewName";
@@ -49,7 +50,7 @@ export function PlanDirectoryRow({
       {chevron}
       <Icon name="folder" size={16} color="secondary" />
       <Text variant="detailStrong" style={styles.texts}>
-        {name}
+        {addLineBreaks(name)}
       </Text>
     </>
   );
@@ -65,7 +66,11 @@ export function PlanDirectoryRow({
       )}
       <View style={[styles.texts, hasMoves && styles.textsBeforeMenu]}>
         {reviewName !== null && (
-          <Text variant="detailStrong">
+          <Text
+            variant="detailStrong"
+            numberOfLines={isOnlyInReview ? undefined : 1}
+            ellipsizeMode="middle"
+          >
             <ReviewName name={name} reviewName={reviewName} />
           </Text>
         )}

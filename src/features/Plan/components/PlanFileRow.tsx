@@ -6,6 +6,7 @@ import type { SharedValue } from "react-native-reanimated";
 import { Icon } from "../../../common/components/Icon";
 import { Text } from "../../../common/components/Text";
 import { Touchable } from "../../../common/components/Touchable";
+import { addLineBreaks } from "../addLineBreaks";
 import type { PlanFile } from "../planTree";
 import { PaneCells } from "./PaneCells";
 import { ReviewName } from "./ReviewName";
@@ -42,7 +43,7 @@ export function PlanFileRow({
               <Icon name="file-clock-outline" size={16} color="secondary" />
               <View style={styles.name}>
                 <Text variant="detail" color="secondary">
-                  {file.name}
+                  {addLineBreaks(file.name)}
                 </Text>
                 <Text variant="chip" color="secondary">
                   {t("plan.file.existingNote")}
@@ -76,7 +77,7 @@ export function PlanFileRow({
               color={isKept ? "text" : "secondary"}
               style={styles.name}
             >
-              {file.name}
+              {addLineBreaks(file.name)}
             </Text>
           </>
         }

@@ -17,6 +17,9 @@ import { PlanDirectoryRow } from "./PlanDirectoryRow";
 import { PlanFileRow } from "./PlanFileRow";
 import { PlanPanes } from "./PlanPanes";
 
+/** Every mounted row follows the divider, so few stay mounted off screen. */
+const MAX_RECYCLED_ROW_COUNT = 20;
+
 interface Props {
   plan: CleanupPlan;
   directoryName: string;
@@ -102,6 +105,7 @@ export function PlanList({
           data={rows}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.kind}
+          maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
           renderItem={renderRow}
         />
       </View>

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
@@ -30,7 +30,7 @@ export function PlanPanes({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
-  const [width, setWidth] = useState(1);
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const reviewPaneStyle = useAnimatedStyle(() => ({
     left: `${dividerPercent.get()}%`,
   }));
@@ -99,7 +99,7 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: "center",
     gap: 6,
     marginLeft: spacing.sm,
-    marginRight: spacing.xxl,
+    marginRight: spacing.xl,
   },
   reviewTitle: { flex: 1 },
   action: { position: "absolute", top: 0, right: 0 },

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { Text } from "../../../common/components/Text";
+import { addLineBreaks } from "../addLineBreaks";
 import { splitReviewName } from "../planRows";
 
 interface Props {
@@ -12,7 +13,7 @@ export function ReviewName({ name, reviewName }: Props): ReactElement {
   const [stem, suffix, extension] = splitReviewName(name, reviewName);
   return (
     <>
-      {stem}
+      {addLineBreaks(stem)}
       {suffix !== "" && (
         <Text variant="detailStrong" color="primary">
           {suffix}

@@ -7,7 +7,7 @@ export function StopButton({ batch }: { batch: BatchStatus }): ReactElement {
   const { t } = useTranslation();
   return (
     <Button
-      variant="tonal"
+      variant="outlined"
       label={t(batch.isStopping ? "plan.batch.stopping" : "plan.batch.stop")}
       isBusy={batch.isStopping}
       onPress={batch.stopBatch}

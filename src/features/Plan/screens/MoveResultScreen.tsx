@@ -67,7 +67,19 @@ export function MoveResultScreen({
     <Screen
       hasBackdrop
       header={<AppBar leading="close" />}
-      footer={<Button {...getMainAction()} />}
+      footer={
+        <>
+          <Button {...getMainAction()} />
+          {/* It takes the position of Stop, so a second tap there moves nothing. */}
+          {outcome.kind === "stopped" && (
+            <Button
+              variant="text"
+              label={t("plan.result.finishLater")}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+        </>
+      }
     >
       <MoveReport
         projectId={projectId}
