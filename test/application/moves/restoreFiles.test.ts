@@ -189,3 +189,17 @@ test("marks the entry of a removed file at the original path as missing", async 
     }),
   );
 });
+
+test("restores a file whose name in Review is another file's original name", async () => {
+  const files = ["Review/a_v1.txt", ...VERSIONS];
+  const project = await createAppliedProject(files);
+  project.directory.addFile({ path: "a_v1 (2).txt", modifiedAt: 0 });
+  await project.scanAgain();
+  expect((await project.moveFiles()).records).toHaveLength(1);
+
+  await project.restoreAll();
+
+  expect(project.directory.listFilePaths()).toEqual(
+    [...files, "a_v1 (2).txt"].sort(),
+  );
+});
