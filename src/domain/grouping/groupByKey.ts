@@ -1,4 +1,7 @@
-/** Like lodash's `groupBy`, but into a Map, which keeps key types and insertion order. */
+/**
+ * Like lodash's `groupBy`, but into a Map, which keeps key types and insertion
+ * order.
+ */
 export function groupByKey<T, K>(
   items: T[],
   getKey: (item: T, index: number) => K,

@@ -5,7 +5,10 @@ import { DisjointSets } from "./disjointSets";
 import { groupByKey } from "./groupByKey";
 import { linkSimilarStems, type IndexedStem } from "./linkSimilarStems";
 
-/** Returns a function that links the files of one key, and tells whether the key is new. */
+/**
+ * Returns a function that links the files of one key, and tells whether the key
+ * is new.
+ */
 function createKeyLinker(
   sets: DisjointSets,
 ): (key: string, fileIndex: number) => boolean {

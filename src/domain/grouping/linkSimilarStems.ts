@@ -45,7 +45,10 @@ function createTokenSets(stems: IndexedStem[]): TokenSet[] {
   }));
 }
 
-/** A similarity of 0.8 leaves at most a ninth of the tokens of both sets unshared. */
+/**
+ * A similarity of 0.8 leaves at most a ninth of the tokens of both sets
+ * unshared.
+ */
 function isSimilar(
   { ranks: first }: TokenSet,
   { ranks: second }: TokenSet,

@@ -39,7 +39,9 @@ export function hasSeriesWord(words: string[]): boolean {
   );
 }
 
-/** A series word always wins, and default names such as "Untitled" are a series. */
+/**
+ * A series word always wins, and default names such as "Untitled" are a series.
+ */
 export function getDocumentKind(words: string[]): DocumentKind {
   if (words.length === 0) return "unknown";
   if (hasSeriesWord(words) || words.every((word) => PLACEHOLDERS.has(word)))

@@ -1,16 +1,14 @@
+import { createWordSet } from "./lexicon";
 import type { Segment } from "./segment";
+import { BASIC_MARKERS } from "./vocabulary/markers";
 
-const BASIC_MARKER_WORDS = new Set([
-  "draft",
-  "final",
-  "signed",
-  "approved",
-  "copy",
-  "old",
-]);
+const BASIC_MARKER_WORDS = createWordSet(BASIC_MARKERS);
 const BASIC_VERSION_PATTERN = /^(?:v|rev)\d+ ?/;
 
-/** Joins the texts that `getText` gives, with a space at each separator or omitted segment. */
+/**
+ * Joins the texts that `getText` gives, with a space at each separator or
+ * omitted segment.
+ */
 function joinSegments(
   segments: Segment[],
   getText: (segment: Segment, index: number) => string,

@@ -2,7 +2,10 @@ import { isRevisedKind } from "./documentKind";
 import type { Segment } from "./segment";
 import type { Marker } from "./vocabulary/markers";
 
-/** Markers that are everyday words in the middle of a name too: "Math final exam". */
+/**
+ * Markers that are everyday words in the middle of a name too: "Math final
+ * exam".
+ */
 const DESCRIPTIVE_MARKERS = new Set<Marker>([
   "final",
   "old",
@@ -14,7 +17,9 @@ const DESCRIPTIVE_MARKERS = new Set<Marker>([
   "redline",
 ]);
 
-/** Markers that name a document of their own when they stand alone: "Comments". */
+/**
+ * Markers that name a document of their own when they stand alone: "Comments".
+ */
 const TITLE_MARKERS = new Set<Marker>(["comments", "updated", "clean"]);
 
 /** A closing bracket, or a dash between spaces. */

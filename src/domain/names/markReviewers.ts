@@ -8,7 +8,10 @@ const SHORT_WORDS = createWordSet(NON_INITIALS);
 const SHORT_WORD_PATTERN = /^[a-z]{2,3}$/;
 const VOWEL_PATTERN = /[aeiouy]/;
 
-/** Two letters, three consonants, or any three letters after a version, number or date. */
+/**
+ * Two letters, three consonants, or any three letters after a version, number
+ * or date.
+ */
 function isInitials({ text, separator }: Segment, previous: Segment): boolean {
   if (text.length > 3 || !SHORT_WORD_PATTERN.test(text)) return false;
   if (SHORT_WORDS.has(text) || isKindWord(text)) return false;

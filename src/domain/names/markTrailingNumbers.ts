@@ -2,7 +2,10 @@ import { isRevisedKind } from "./documentKind";
 import { isUnspacedScript } from "./lexicon";
 import type { Segment } from "./segment";
 
-/** A number that is joined to a word is part of it ("Q3", "W9"), with these exceptions. */
+/**
+ * A number that is joined to a word is part of it ("Q3", "W9"), with these
+ * exceptions.
+ */
 function isDetached(number: Segment, previous: Segment): boolean {
   return (
     number.separator !== "" ||

@@ -1,6 +1,9 @@
 const MAX_CACHE_SIZE = 5000;
 
-/** Memoizes a pure function. The cache restarts when full, which bounds its memory. */
+/**
+ * Memoizes a pure function. The cache restarts when full, which bounds its
+ * memory.
+ */
 export function memoizeRecent<T extends object>(
   compute: (key: string) => T,
 ): (key: string) => T {

@@ -8,7 +8,9 @@ export interface NameSignals {
   markers: Marker[];
   /** An explicit version, such as "v2" or "rev B". */
   version: Version | null;
-  /** "_3" or "(3)", which is the version only where no name has an explicit one. */
+  /**
+   * "_3" or "(3)", which is the version only where no name has an explicit one.
+   */
   number: Version | null;
 }
 

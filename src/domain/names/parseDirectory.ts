@@ -32,7 +32,9 @@ const ROOT_DIRECTORY: ParsedDirectory = {
 const ARCHIVE_WORDS = createWordSet(ARCHIVE_DIRECTORY_WORDS);
 const DRAFT_WORDS = createWordSet(DRAFT_DIRECTORY_WORDS);
 const FILLER_WORDS = createWordSet(FILLER_DIRECTORY_WORDS);
-/** "New" and "Comments" directories hold other documents, not other versions. */
+/**
+ * "New" and "Comments" directories hold other documents, not other versions.
+ */
 const NON_DIRECTORY_MARKERS = new Set<Marker>(["updated", "comments", "clean"]);
 
 function isMarkerSegment(

@@ -52,7 +52,9 @@ function readNegatedMarker(
     : null;
 }
 
-/** Reads what follows a version word: "v2", "v2024-01-05" or "version finale". */
+/**
+ * Reads what follows a version word: "v2", "v2024-01-05" or "version finale".
+ */
 function readAfterVersionWord(tokens: Token[], index: number): Segment | null {
   const date = readDate(tokens, index + 1);
   // The first digits of "v1-5-2024" are a date; those of "v1-2024" are not.

@@ -25,7 +25,10 @@ export interface Version {
 }
 
 export interface NameDate {
-  /** "unknown" where the spelling may be no day: "May 24", or the number "240105". */
+  /**
+   * "unknown" where the spelling may be no day: "May 24", or the number
+   * "240105".
+   */
   precision: "day" | "month" | "year" | "unknown";
   /** The first possible reading, as YYYYMMDDhhmmss. */
   value: number;
@@ -40,7 +43,9 @@ export interface MarkerSegment extends Span {
   /** A qualifier only looks like a marker, as in "Final exam". */
   kind: "marker" | "qualifier";
   marker: Marker;
-  /** True when the wording leaves no doubt, as in "Copy of" or "final version". */
+  /**
+   * True when the wording leaves no doubt, as in "Copy of" or "final version".
+   */
   isUnambiguous: boolean;
 }
 

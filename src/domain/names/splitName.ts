@@ -26,7 +26,9 @@ export function cleanName(name: string): string {
     : name.replace(INVISIBLE_PATTERN, "").normalize("NFKC");
 }
 
-/** Removes the first extension of "a.pdf.pdf" and of the export "a.docx.pdf". */
+/**
+ * Removes the first extension of "a.pdf.pdf" and of the export "a.docx.pdf".
+ */
 function removeInnerExtension(text: string, format: FileFormat): string {
   if (!text.includes(".")) return text;
   return text.replace(INNER_EXTENSION_PATTERN, (match, extension: string) => {

@@ -5,10 +5,10 @@ import type { Token } from "./segment";
 // A token is a word or one hump of a camel-case word, a run of digits, a run
 // of capitals (which ends before the "v2" of "FINALv2"), or a symbol.
 const ASCII_TOKEN_PATTERN =
-  /([A-Z]?[a-z]+[+#]*|\d+|[A-Z]+(?=v\d|[^a-z]|$)[+#]*|[+$])/;
+  /([A-Z]?[a-z]+[+#]*|\d+|[A-Z]+(?=v\d|[^a-z]|$)[+#]*|[+$%])/;
 // As above, plus date characters and runs of letters that have no case.
 const TOKEN_PATTERN =
-  /(\d+|\p{Lu}?\p{Ll}[\p{Ll}\p{M}]*[+#]*|\p{Lu}[\p{Lu}\p{M}]*(?=v\d|\P{Ll}|$)[+#]*|(?<=\d)[年月日]|[\p{Lo}\p{Lm}\p{Lt}\p{M}]+|[+\p{N}\p{Sc}\p{So}])/u;
+  /(\d+|\p{Lu}?\p{Ll}[\p{Ll}\p{M}]*[+#]*|\p{Lu}[\p{Lu}\p{M}]*(?=v\d|\P{Ll}|$)[+#]*|(?<=\d)[年月日]|[\p{Lo}\p{Lm}\p{Lt}\p{M}]+|[+%\p{N}\p{Sc}\p{So}])/u;
 
 // Few words end in "v" after these consonants, unlike "interv" or "Ivanov".
 const JOINED_VERSION_PATTERN = /^[a-z]{3,}[^aeioulr]v$/i;
@@ -31,7 +31,9 @@ function createToken(
   end: number,
   separator: string,
 ): Token {
-  const kind = text >= "0" && text < ":" ? "number" : "word";
+  const firstCharacter = text.charAt(0);
+  const kind =
+    firstCharacter >= "0" && firstCharacter <= "9" ? "number" : "word";
   return { kind, text, start, end, separator };
 }
 

@@ -30,7 +30,10 @@ export function formatDate({ value, readings }: NameDate): string {
   return `${isAmbiguous ? readings?.join() : value};`;
 }
 
-/** Reads the identity from the path alone, so equal content cannot join two documents. */
+/**
+ * Reads the identity from the path alone, so equal content cannot join two
+ * documents.
+ */
 export function identifyFile(member: ParsedFile): IdentifiedFile {
   const { directory, name, segments } = member;
   const identity: DocumentIdentity = {

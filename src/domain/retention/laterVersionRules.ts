@@ -60,7 +60,10 @@ function getNameDate({ member }: ScoredFile): NameDate | undefined {
   return latest;
 }
 
-/** The values of `dates` in each order of year, month and day that fits them all. */
+/**
+ * The values of `dates` in each order of year, month and day that fits them
+ * all.
+ */
 function getConsistentReadings(dates: NameDate[]): number[][] {
   const consistentReadings = READING_INDEXES.map((index) =>
     dates.map(({ value, readings }) =>
@@ -72,7 +75,10 @@ function getConsistentReadings(dates: NameDate[]): number[][] {
     : [dates.map(({ value }) => value)];
 }
 
-/** Where day and month can be swapped, the latest file of each reading is retained. */
+/**
+ * Where day and month can be swapped, the latest file of each reading is
+ * retained.
+ */
 export function findLaterDates(
   files: ScoredFile[],
   best: ScoredFile,

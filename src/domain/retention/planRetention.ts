@@ -12,7 +12,10 @@ import { KeptContentIndex } from "./keptContentIndex";
 import { explainOutranking, findRetainedFiles } from "./retentionRules";
 import { splitDocuments, type FamilyDocument } from "./splitDocuments";
 
-/** The default outcome for one member. The keep has neither a reason nor a successor. */
+/**
+ * The default outcome for one member. The keep has neither a reason nor a
+ * successor.
+ */
 export interface Retention {
   documentKey: string;
   reason: RetentionReason | null;
@@ -32,7 +35,10 @@ function getPathSignals(member: ParsedFile): NameSignals {
     : member.signals;
 }
 
-/** Scores a document's files against each other, unless `familyRanking` already does. */
+/**
+ * Scores a document's files against each other, unless `familyRanking` already
+ * does.
+ */
 function rankDocument(
   { members }: FamilyDocument,
   familyRanking: ScoredFile[],
@@ -58,7 +64,9 @@ function retainFile(
   retentions.set(member, { documentKey, reason, supersededBy: null });
 }
 
-/** Retains a document's best file and those that it does not safely supersede. */
+/**
+ * Retains a document's best file and those that it does not safely supersede.
+ */
 function planDocument(
   documentKey: string,
   files: ScoredFile[],

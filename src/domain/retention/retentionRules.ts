@@ -25,7 +25,10 @@ const UNCLEAN_MARKERS: Marker[] = [
 ];
 const EARLIER_MARKERS: Marker[] = ["draft", "old", "copy"];
 
-/** Counts the markers of the directory, but not a qualifier such as that of "Old house". */
+/**
+ * Counts the markers of the directory, but not a qualifier such as that of "Old
+ * house".
+ */
 function hasMarker(
   { segments, directory }: ParsedFile,
   markers: Marker[],
@@ -96,7 +99,9 @@ const RULES: { reason: RetentionReason; findFiles: RetentionRule }[] = [
   { reason: "newerEdit", findFiles: findNewerEdit },
 ];
 
-/** The reason to retain each of `files` beside `best`, for those that have one. */
+/**
+ * The reason to retain each of `files` beside `best`, for those that have one.
+ */
 export function findRetainedFiles(
   files: ScoredFile[],
   best: ScoredFile,
@@ -131,7 +136,10 @@ export function explainOutranking(
     best.member,
   );
   if (reason) return reason;
-  if (best.reasons.some(({ signal }) => signal === "version"))
-    return "laterVersion";
+  const isNamedLater = best.reasons.some(
+    ({ signal, points }) =>
+      signal === "version" || (signal === "approvalWord" && points > 0),
+  );
+  if (isNamedLater) return "laterVersion";
   return compareDates(best.member, keep) > 0 ? "newerEdit" : "cleanCopy";
 }

@@ -19,14 +19,19 @@ function getWords({ segments }: ParsedFile): string[] {
     .map(({ text }) => text);
 }
 
-/** Photos, recordings and the files of a directory such as "Invoices" are a series too. */
+/**
+ * Photos, recordings and the files of a directory such as "Invoices" are a
+ * series too.
+ */
 function getFileKind(member: ParsedFile): DocumentKind {
   if (member.name.format.isCapture || member.directory.isSeries)
     return "series";
   return getDocumentKind(getWords(member));
 }
 
-/** "final 2" and "v3 (1)", but not "comments 2", which is a second reviewer's. */
+/**
+ * "final 2" and "v3 (1)", but not "comments 2", which is a second reviewer's.
+ */
 function isRevisionMarker(segment: Segment | undefined): boolean {
   return (
     segment?.kind === "version" ||
@@ -34,7 +39,9 @@ function isRevisionMarker(segment: Segment | undefined): boolean {
   );
 }
 
-/** A "(1)" or "-1" after a title too long to be generic marks a second download. */
+/**
+ * A "(1)" or "-1" after a title too long to be generic marks a second download.
+ */
 function isRepeatedDownload(member: ParsedFile, number: Segment): boolean {
   return (
     number.text === "1" &&

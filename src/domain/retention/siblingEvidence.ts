@@ -26,7 +26,9 @@ function getLeadingStage({ member, identity }: IdentifiedFile): Marker | null {
   return isStage ? first.marker : null;
 }
 
-/** "Draft lease" beside "Final lease" shows that both leading words are markers. */
+/**
+ * "Draft lease" beside "Final lease" shows that both leading words are markers.
+ */
 export function mergeLeadingStages(files: IdentifiedFile[]): void {
   const prefixedFiles = files.filter(getLeadingStage);
   if (prefixedFiles.length < 2) return;
@@ -44,7 +46,10 @@ function getDateOrder({ revisionDate }: IdentifiedFile): number {
   return revisionDate?.value ?? 0;
 }
 
-/** True unless the versions rise with the dates, as when each month starts at v1. */
+/**
+ * True unless the versions rise with the dates, as when each month starts at
+ * v1.
+ */
 function hasVersionsPerDate(files: IdentifiedFile[]): boolean {
   const timeline = files
     .flatMap((file) => {

@@ -21,7 +21,9 @@ function isInNestedDirectories(first: ParsedFile, second: ParsedFile): boolean {
   );
 }
 
-/** A copy joins its original's document, unless it is in an unrelated directory. */
+/**
+ * A copy joins its original's document, unless it is in an unrelated directory.
+ */
 export function splitDocuments(
   members: ParsedFile[],
   originalsByCopy: OriginalsByCopy,

@@ -8,7 +8,7 @@ import { getConfidence } from "../scoring/getConfidence";
 import { rankFiles, type ScoredFile } from "../scoring/rankFiles";
 import { planRetention, type Retention } from "./planRetention";
 
-export interface SuggestedMember<F> {
+interface SuggestedMember<F> {
   file: F;
   /** Equal for the members of one family that are versions of one document. */
   documentKey: string;
@@ -54,7 +54,10 @@ function assessFile(
   };
 }
 
-/** Scores any non-empty set of files as one family, and gives each its default role. */
+/**
+ * Scores any non-empty set of files as one family, and gives each its default
+ * role.
+ */
 export function suggestFamily<F extends ScannedFile>(
   members: ParsedFile<F>[],
   weights: WeightsByMarker,

@@ -1,6 +1,8 @@
 import type { ParsedFile } from "../names/parseFile";
 
-/** The last tie-break. A file in Review can share its path with a newer file. */
+/**
+ * The last tie-break. A file in Review can share its path with a newer file.
+ */
 export function comparePaths(
   { file: first }: ParsedFile,
   { file: second }: ParsedFile,

@@ -10,7 +10,9 @@ export interface Duplicates {
   duplicates: ReadonlySet<ParsedFile>;
   /** The duplicates whose name only adds a copy marker to their original's. */
   originalsByCopy: OriginalsByCopy;
-  /** Those copies, and the archived duplicates of a file that is not archived. */
+  /**
+   * Those copies, and the archived duplicates of a file that is not archived.
+   */
   redundantCopies: ReadonlySet<ParsedFile>;
 }
 
@@ -50,7 +52,10 @@ function joinSegments(segments: Segment[]): string {
   return segments.map(({ text }) => text).join(" ");
 }
 
-/** The names that `member` may be a copy of, shortest first: "a" and "a (1)" for "a (1) copy". */
+/**
+ * The names that `member` may be a copy of, shortest first: "a" and "a (1)" for
+ * "a (1) copy".
+ */
 function getOriginalNames({ segments, name }: ParsedFile): string[] {
   const names = name.conflictSuffix === "" ? [] : [joinSegments(segments)];
   let remainder = segments;
@@ -66,7 +71,10 @@ function getOriginalNames({ segments, name }: ParsedFile): string[] {
   return names;
 }
 
-/** Pairs each copy in `group` with its original, preferring one in its own directory. */
+/**
+ * Pairs each copy in `group` with its original, preferring one in its own
+ * directory.
+ */
 function findOriginals(group: ParsedFile[]): [ParsedFile, ParsedFile][] {
   const current = group.filter((member) => !isArchived(member));
   const candidates = (current.length > 0 ? current : group).filter(

@@ -12,7 +12,10 @@ export interface ScoredFile<P extends ParsedFile = ParsedFile> {
   signals: NameSignals;
   /** The explicit version or, if no file has one, the trailing number. */
   version: Version | null;
-  /** A redundant copy neither earns nor sets the highest version or the newest date. */
+  /**
+   * A redundant copy neither earns nor sets the highest version or the newest
+   * date.
+   */
   isRedundantCopy: boolean;
   score: number;
   reasons: ScoreReason[];
@@ -79,7 +82,10 @@ export function compareDates(first: ParsedFile, second: ParsedFile): number {
   return (first.file.modifiedAt ?? 0) - (second.file.modifiedAt ?? 0);
 }
 
-/** Every exact duplicate except the oldest. On equal dates an original is the older. */
+/**
+ * Every exact duplicate except the oldest. On equal dates an original is the
+ * older.
+ */
 function findLaterDuplicates(
   members: ParsedFile[],
   redundantCopies: ReadonlySet<ParsedFile>,

@@ -43,6 +43,7 @@ test.each([
   ["empty stems in different directories", "a/revised.docx", "b/revised.docx"],
   ["different names in another script", "规约_v1.pdf", "报价_v1.pdf"],
   ["words that differ by a sign", "F# guide.pdf", "F guide.pdf"],
+  ["names that differ by a unit", "Margin %.xlsx", "Margin.xlsx"],
   ["different emoji", "🎉.png", "🎂.png"],
 ])("separates %s", (_, first, second) => {
   expect(countFamilies([first, second])).toBe(2);

@@ -80,7 +80,7 @@ test("keeps an archived number of a series that only shares a template with anot
 
 test("a final directory counts as if its marker were in the name", () => {
   expect(getOutcomes(["Final/Offer.docx", "Offer.docx"])).toEqual([
-    "cleanCopy",
+    "laterVersion",
     "keep",
   ]);
 });

@@ -1,6 +1,9 @@
 // The list format is described in markers.ts.
 
-/** Kinds of which a person keeps one current edition, so even a year is a revision. */
+/**
+ * Kinds of which a person keeps one current edition, so even a year is a
+ * revision.
+ */
 export const PROFILE_KINDS = `résumé, CV, vitae,
   currículo,
   Lebenslauf,

@@ -59,6 +59,9 @@ export const MARKER_WORDS = {
 
 export type Marker = keyof typeof MARKER_WORDS;
 
+/** The only words that leave the literal stem; see `getLiteralStem`. */
+export const BASIC_MARKERS = `draft, final, signed, approved, copy, old`;
+
 /** The "copy" marker in the form that precedes a name. */
 export const COPY_PREFIXES = `copy of, cópia de, copie de, Kopie von`;
 
