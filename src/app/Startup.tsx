@@ -2,6 +2,7 @@ import { useIsFetching } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { type ReactElement, useEffect } from "react";
 import { FailureState } from "../common/components/FailureState";
+import { OverlayBackground } from "../common/components/OverlayBackground";
 import { Skeleton } from "../common/components/Skeleton";
 import { FONT_ASSETS } from "../common/theme/fonts";
 import { getErrorCode } from "../domain/errors";
@@ -34,7 +35,9 @@ export function Startup({ onReady }: Props): ReactElement | null {
   if (startup.isSuccess) {
     return (
       <AccessRecoveryProvider>
-        <Navigator />
+        <OverlayBackground>
+          <Navigator />
+        </OverlayBackground>
       </AccessRecoveryProvider>
     );
   }

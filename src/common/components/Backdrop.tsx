@@ -23,5 +23,5 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.backdropShape,
   },
   topShape: { top: -128, right: -96, transform: [{ rotate: "10deg" }] },
-  bottomShape: { bottom: -170, left: -130, transform: [{ rotate: "-8deg" }] },
+  bottomShape: { bottom: -120, left: -130, transform: [{ rotate: "-8deg" }] },
 }));

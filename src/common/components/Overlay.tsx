@@ -8,6 +8,9 @@ import {
   type ViewStyle,
 } from "react-native";
 import { Modal, Portal } from "react-native-paper";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useOverlayRegistration } from "../hooks/useOverlayCount";
+import { TRANSITION_MS } from "../theme/tokens";
 
 interface Props {
   isVisible: boolean;
@@ -29,11 +32,15 @@ export function Overlay({
   children,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
+  useOverlayRegistration(isVisible);
   if (!isVisible) return null;
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View style={styles.fill}>
+        <Animated.View
+          entering={FadeIn.duration(TRANSITION_MS)}
+          style={styles.fill}
+        >
           <Modal
             visible
             dismissable={onDismiss !== undefined}
@@ -51,7 +58,7 @@ export function Overlay({
               {children}
             </View>
           </Modal>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Portal>
   );

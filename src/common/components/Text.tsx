@@ -27,7 +27,7 @@ interface Props extends TextProps {
 
 // Headings start large, so they scale less than body text, as the system's do.
 const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
-  display: 1.2,
+  display: 1,
   title: 1.4,
   figure: 1.6,
 };

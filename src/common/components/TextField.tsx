@@ -9,6 +9,7 @@ import { Text } from "./Text";
 interface Props {
   label: string;
   value: string;
+  maxLength: number;
   error: string | null;
   onChangeText: (value: string) => void;
   onSubmit: () => void;
@@ -18,6 +19,7 @@ interface Props {
 export function TextField({
   label,
   value,
+  maxLength,
   error,
   onChangeText,
   onSubmit,
@@ -31,6 +33,7 @@ export function TextField({
       <TextInput
         accessibilityLabel={label}
         value={value}
+        maxLength={maxLength}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
         autoFocus

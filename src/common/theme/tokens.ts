@@ -22,8 +22,8 @@ const { regular, semibold, bold } = fontFamilies;
 export const typography = {
   display: {
     fontFamily: bold,
-    fontSize: 44,
-    lineHeight: 52,
+    fontSize: 38,
+    lineHeight: 46,
     letterSpacing: -1,
   },
   title: {

@@ -7,7 +7,10 @@ import { renameProject } from "../../../application/projects/renameProject";
 import { Dialog } from "../../../common/components/Dialog";
 import { TextField } from "../../../common/components/TextField";
 import { getErrorCode } from "../../../domain/errors";
-import type { Project } from "../../../domain/model/project";
+import {
+  MAX_PROJECT_NAME_LENGTH,
+  type Project,
+} from "../../../domain/model/project";
 import { useProjectRefresh } from "../hooks/useProjects";
 
 interface Props {
@@ -44,6 +47,7 @@ export function RenameProjectDialog({ project, onClose }: Props): ReactElement {
       <TextField
         label={t("projects.rename.field")}
         value={name}
+        maxLength={MAX_PROJECT_NAME_LENGTH}
         onChangeText={setName}
         onSubmit={() => rename.mutate()}
         error={

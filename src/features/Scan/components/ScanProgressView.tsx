@@ -10,23 +10,13 @@ import { useAnnouncement } from "../../../common/hooks/useAnnouncement";
 import { spacing } from "../../../common/theme/tokens";
 import { ScanSteps } from "./ScanSteps";
 
-const INITIAL_PROGRESS: ScanProgress = {
-  phase: "listing",
-  totalFileCount: 0,
-  scannedFileCount: 0,
-  totalBytes: 0,
-  scannedBytes: 0,
-  currentFileName: "",
-};
-
 export function ScanProgressView({
-  progress: reportedProgress,
+  progress,
 }: {
-  progress: ScanProgress | null;
+  progress: ScanProgress;
 }): ReactElement {
   const { t } = useTranslation();
   const { formatCount } = useFormatter();
-  const progress = reportedProgress ?? INITIAL_PROGRESS;
   const { phase, scannedFileCount, totalFileCount } = progress;
   const isListing = phase === "listing";
   const title = t(`scan.titles.${phase}`);

@@ -3,7 +3,10 @@ import noop from "lodash/noop";
 import { useEffect } from "react";
 import { useAppNavigation } from "../../../app/routes";
 import { useServices } from "../../../app/services";
-import type { ScanProgress } from "../../../application/scan/scanProgress";
+import {
+  INITIAL_SCAN_PROGRESS,
+  type ScanProgress,
+} from "../../../application/scan/scanProgress";
 import { scanProject } from "../../../application/scan/scanProject";
 import { useCancellableTask } from "../../../common/hooks/useCancellableTask";
 import { type ErrorCode, getErrorCode } from "../../../domain/errors";
@@ -11,7 +14,7 @@ import { useAccessRecovery } from "../../Projects/hooks/useAccessRecovery";
 import { useProjectRefresh } from "../../Projects/hooks/useProjects";
 
 interface Scan {
-  progress: ScanProgress | null;
+  progress: ScanProgress;
   /** Why the scan ended early, "cancelled" included. Null while it runs. */
   errorCode: ErrorCode | null;
   isCancelling: boolean;
@@ -44,7 +47,7 @@ export function useScan(projectId: string): Scan {
   }, [isSuccess, navigation, projectId]);
 
   return {
-    progress: task.progress,
+    progress: task.progress ?? INITIAL_SCAN_PROGRESS,
     errorCode: error && getErrorCode(error),
     isCancelling: task.isCancelling,
     restartScan: () => mutate(),
