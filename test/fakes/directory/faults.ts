@@ -39,7 +39,7 @@ export const DEFAULT_TRAITS: StorageTraits = {
   delayMs: 0,
 };
 
-export type FaultEffect =
+type FaultEffect =
   | { effect: "reject"; code: ErrorCode }
   | { effect: "rejectAfterSuccess"; code?: ErrorCode }
   /** The mutation succeeds under a name with a counter, and returns it. */

@@ -9,7 +9,7 @@ import {
   joinPath,
 } from "../../../src/domain/paths";
 
-export interface TreeNode extends DirectoryEntry {
+interface TreeNode extends DirectoryEntry {
   content: string;
   /** Keyed by `FileTree.getKey`. Null unless `kind` is "directory". */
   children: Map<string, TreeNode> | null;

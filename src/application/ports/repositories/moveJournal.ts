@@ -23,7 +23,7 @@ export interface JournalEntry {
 }
 
 /** A family whose summary does not yet reflect a committed move or restore. */
-export interface StaleFamily {
+interface StaleFamily {
   familyId: string;
   projectId: string;
 }
