@@ -1,4 +1,3 @@
-import type { FileEntry } from "../model/file";
 import { type Audit, getFilePath, sortMembers } from "./audit";
 import type { AuditText } from "./auditText";
 import { formatIsoDate, generateFileRows } from "./fileRows";
@@ -6,22 +5,26 @@ import { summarizeAudit } from "./summarizeAudit";
 
 const SCHEMA_VERSION = 1;
 
-function describeMember(audit: Audit, file: FileEntry): object {
-  return {
-    fileId: file.id,
-    relativePath: file.relativePath,
-    location: file.location,
-    reviewPath: file.reviewPath,
-    role: file.role,
-    userChoice: file.choice?.role ?? null,
-    scoreReasons: file.reasons,
-    retentionReason: file.retentionReason,
-    supersededByPath: getFilePath(audit, file.supersededByFileId),
-  };
+/** What `files` has no column for, in the same order. */
+function* generateFileDetails(audit: Audit): Generator<object> {
+  for (const { files } of audit.families) {
+    for (const file of sortMembers(files)) {
+      yield {
+        fileId: file.id,
+        relativePath: file.relativePath,
+        location: file.location,
+        reviewPath: file.reviewPath,
+        userChoice: file.choice?.role ?? null,
+        scoreReasons: file.reasons,
+        retentionReason: file.retentionReason,
+        supersededByPath: getFilePath(audit, file.supersededByFileId),
+      };
+    }
+  }
 }
 
 function* generateFamilies(audit: Audit): Generator<object> {
-  for (const { family, files } of audit.families) {
+  for (const { family } of audit.families) {
     if (family === null) continue;
     yield {
       id: family.id,
@@ -30,7 +33,6 @@ function* generateFamilies(audit: Audit): Generator<object> {
       userEdited: family.userEdited,
       suggestedKeepPath: getFilePath(audit, family.suggestedKeepFileId),
       keepPath: getFilePath(audit, family.keepFileId),
-      members: sortMembers(files).map((file) => describeMember(audit, file)),
     };
   }
 }
@@ -104,6 +106,7 @@ export function* generateJson(
   // The closing brace follows the arrays.
   yield JSON.stringify(header, null, 2).slice(0, -"\n}".length);
   yield* generateArray("files", generateFileRows(audit, text));
+  yield* generateArray("fileDetails", generateFileDetails(audit));
   yield* generateArray("families", generateFamilies(audit));
   yield* generateArray("corrections", generateCorrections(audit));
   yield* generateArray("moveHistory", generateMoveHistory(audit));

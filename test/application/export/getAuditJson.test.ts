@@ -86,7 +86,7 @@ test("the history keeps a move after its restore", async () => {
 
 test("gives the suggested keep beside the user's correction", async () => {
   const project = await createScannedProject(VERSIONS);
-  const { fileId } = (await readAudit(project)).families[0].members[1];
+  const { fileId } = (await readAudit(project)).fileDetails[1];
   await applyEdit(project.ports, project.projectId, {
     kind: "setKeep",
     fileId,

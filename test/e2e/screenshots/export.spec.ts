@@ -49,7 +49,8 @@ test("working, cancelled and failed @main", async ({ app }) => {
 
   await app.pressButton(app.t("common.cancel"));
   await app.runPreviewControl("Export works");
-  await app.waitForText(app.t("export.cancelled"));
+  // Hovering waits until the snackbar has stopped moving.
+  await app.getText(app.t("export.cancelled")).hover();
   await app.captureState("export-cancelled");
 
   await app.runPreviewControl("Export storage is full");

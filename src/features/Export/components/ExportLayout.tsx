@@ -132,7 +132,7 @@ export function ExportLayout({
     <Screen
       header={<AppBar title={title} />}
       footer={footer}
-      hasBackdrop={state.kind !== "choosing"}
+      hasBackdrop={state.kind === "done"}
     >
       {body}
     </Screen>

@@ -11,7 +11,7 @@ import { StateMessage } from "../../../common/components/StateMessage";
 import { spacing } from "../../../common/theme/tokens";
 import { usePalette } from "../../../common/theme/usePalette";
 
-/** The pages of one PDF, with the current page number above them. */
+/** The pages of one PDF, with the current page number floating over them. */
 export function PdfPages({ uri }: { uri: string }): ReactElement {
   const { t } = useTranslation();
   const { PdfView } = useServices();

@@ -15,7 +15,7 @@ export function ProjectPdf({ projectId }: { projectId: string }): ReactElement {
   const { t, i18n } = useTranslation();
   const services = useServices();
   const { progress, runTask } = useCancellableTask<number>();
-  // A key of its own for each mount, so a cancelled run is never joined.
+  // Each mount has its own key, so it never receives the result of a cancelled run.
   const previewId = useId();
   const {
     data: uri,

@@ -40,7 +40,7 @@ export function useExportFlow(
   const { t, i18n } = useTranslation();
   const queryClient = useQueryClient();
   const refreshProject = useProjectRefresh();
-  const { showSnackbar } = useSnackbar();
+  const { showSnackbar, hideSnackbar } = useSnackbar();
   const shareRecord = useExportSharing();
   const task = useCancellableTask<ExportProgress>();
   const [outcome, setOutcome] = useState<ExportState>({ kind: "choosing" });
@@ -53,6 +53,7 @@ export function useExportFlow(
   }
 
   async function runExport(): Promise<void> {
+    hideSnackbar();
     try {
       const text = createAuditText(i18n.language);
       await task.runTask(async (options) => {
