@@ -175,6 +175,8 @@ test("an outdated plan moves nothing and leads to a new one", async () => {
 
   await pressButton("Show the new plan");
 
-  expect(await screen.findByText("Left alone")).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText("Folder Leases, Left alone"),
+  ).toBeOnTheScreen();
   expect(directory.listFilePaths()).toEqual(VERSIONED_FILES);
 });

@@ -77,7 +77,9 @@ test("leaving a directory alone takes its files out of the plan", async () => {
 
   await leaveLeasesAlone();
 
-  expect(await screen.findByText("Left alone")).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText("Folder Leases, Left alone"),
+  ).toBeOnTheScreen();
   expect(queryRow("lease_v1.docx, stays")).toBeOnTheScreen();
 });
 
@@ -94,9 +96,9 @@ test("Undo returns a directory's files to the plan", async () => {
 });
 
 describe("after an edit in a file's family", () => {
-  async function keepFirstLease() {
-    await pressButton(MOVED_ROW);
-    await pressButton("Also keep: lease_v1.docx");
+  async function keepOlderBudget() {
+    await pressButton("budget_v1.xlsx, moves to Review");
+    await pressButton("Also keep: budget_v1.xlsx");
     await screen.findByText("This file stays too");
   }
 
@@ -104,19 +106,19 @@ describe("after an edit in a file's family", () => {
     const { directory } = await renderPlan();
     const listingCount = directory.callCounts.listDirectory;
 
-    await keepFirstLease();
+    await keepOlderBudget();
 
     expect(directory.callCounts.listDirectory).toBe(listingCount);
   });
 
   test("the plan is rebuilt on return", async () => {
     await renderPlan();
-    await keepFirstLease();
+    await keepOlderBudget();
 
     await pressButton("Back");
 
     expect(
-      await screen.findByRole("button", { name: "lease_v1.docx, stays" }),
+      await screen.findByRole("button", { name: "budget_v1.xlsx, stays" }),
     ).toBeOnTheScreen();
   });
 });

@@ -6,11 +6,11 @@ import { Chip } from "../../../common/components/Chip";
 import { Icon } from "../../../common/components/Icon";
 import { IconButton } from "../../../common/components/IconButton";
 import { Text } from "../../../common/components/Text";
-import { Touchable } from "../../../common/components/Touchable";
 import { createThemedStyles } from "../../../common/theme/createThemedStyles";
 import { spacing } from "../../../common/theme/tokens";
 import { addLineBreaks } from "../addLineBreaks";
 import { isLeftAlone, type PlanDirectory } from "../planTree";
+import { PaneButton } from "./PaneButton";
 import { PaneCells } from "./PaneCells";
 import { ReviewName } from "./ReviewName";
 
@@ -90,7 +90,7 @@ export function PlanDirectoryRow({
 
   return (
     <View style={[styles.row, directory.depth === 0 && styles.topLevelRow]}>
-      <Touchable
+      <PaneButton
         accessibilityLabel={t("plan.directory.label", { name, summary })}
         aria-expanded={isExpanded}
         onPress={() => onToggle(directory.path)}
@@ -101,7 +101,7 @@ export function PlanDirectoryRow({
           original={!isOnlyInReview && originalCell}
           review={reviewCell}
         />
-      </Touchable>
+      </PaneButton>
       {hasMoves && (
         <View style={styles.menu}>
           <IconButton

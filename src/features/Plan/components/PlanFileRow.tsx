@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 import { Icon } from "../../../common/components/Icon";
 import { Text } from "../../../common/components/Text";
-import { Touchable } from "../../../common/components/Touchable";
 import { addLineBreaks } from "../addLineBreaks";
 import type { PlanFile } from "../planTree";
+import { PaneButton } from "./PaneButton";
 import { PaneCells } from "./PaneCells";
 import { ReviewName } from "./ReviewName";
 
@@ -58,7 +58,7 @@ export function PlanFileRow({
 
   const isKept = file.kind === "kept";
   return (
-    <Touchable
+    <PaneButton
       accessibilityLabel={describeFile(t, file)}
       accessibilityHint={t("plan.file.hint")}
       onPress={() => onOpenFamily(file.familyId)}
@@ -92,7 +92,7 @@ export function PlanFileRow({
           )
         }
       />
-    </Touchable>
+    </PaneButton>
   );
 }
 
