@@ -8,7 +8,7 @@ import {
   type FakeExportStorage,
 } from "./exportStorage";
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   bytes: Uint8Array;

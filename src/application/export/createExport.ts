@@ -18,7 +18,7 @@ import { loadAudit } from "./loadAudit";
 import { withExportDirectory } from "./withExportDirectory";
 import { writeAuditFile } from "./writeAuditFile";
 
-export interface ExportRequest {
+interface ExportRequest {
   /** More than one needs Pro. */
   projectIds: string[];
   formats: ExportFormat[];

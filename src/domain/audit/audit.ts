@@ -1,3 +1,4 @@
+import { groupByKey } from "../grouping/groupByKey";
 import type { Correction } from "../model/correction";
 import type { Family } from "../model/family";
 import type { FileEntry, SkippedFile } from "../model/file";
@@ -5,7 +6,7 @@ import type { MoveRecord } from "../model/move";
 import type { Project, Timestamp } from "../model/project";
 
 /** Everything that the database records about one project. */
-export interface ProjectRecords {
+interface ProjectRecords {
   project: Project;
   files: FileEntry[];
   families: Family[];
@@ -30,20 +31,6 @@ export interface Audit extends Omit<ProjectRecords, "files" | "families"> {
   filesById: ReadonlyMap<string, FileEntry>;
   /** Oldest first. */
   moveRecordsByFileId: ReadonlyMap<string, MoveRecord[]>;
-}
-
-function groupByKey<Item, Key>(
-  items: Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const itemsByKey = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = itemsByKey.get(key);
-    if (group) group.push(item);
-    else itemsByKey.set(key, [item]);
-  }
-  return itemsByKey;
 }
 
 // Code unit order is the same on every phone, unlike `localeCompare`.

@@ -1,12 +1,12 @@
 import type { Audit } from "./audit";
 
-export interface FileTotal {
+interface FileTotal {
   fileCount: number;
   sizeBytes: number;
 }
 
 /** Each file counts in `total` and in exactly one of the other four totals. */
-export interface AuditSummary {
+interface AuditSummary {
   total: FileTotal;
   kept: FileTotal;
   plannedToMove: FileTotal;

@@ -2,7 +2,7 @@ import { getFilePath } from "../../../domain/audit/audit";
 import { formatLocalTime } from "../../../domain/audit/localTime";
 import type { Row, Table } from "../../../domain/audit/report";
 import type { ReportContext } from "./reportContext";
-import { createColumn, createParagraph, createTimeCell } from "./tableParts";
+import { createParagraph, createTable, createTimeCell } from "./tableParts";
 
 function* generateRows({ audit, t, labels }: ReportContext): Generator<Row> {
   const labelsByFamilyId = new Map(
@@ -42,20 +42,14 @@ function* generateRows({ audit, t, labels }: ReportContext): Generator<Row> {
 }
 
 export function createCorrectionsTable(context: ReportContext): Table {
-  const {
-    audit,
-    t,
-    labels: { columns },
-  } = context;
-  return {
-    title: t("audit.corrections.title"),
-    description: t("audit.corrections.description"),
-    columns: [
-      createColumn(columns.time, 0.175),
-      createColumn(columns.change, 0.3),
-      createColumn(columns.subject, 0.525),
+  return createTable(
+    context,
+    "corrections",
+    [
+      ["time", 0.175],
+      ["change", 0.3],
+      ["subject", 0.525],
     ],
-    rows: generateRows(context),
-    rowCount: audit.corrections.length,
-  };
+    { rows: generateRows(context), rowCount: context.audit.corrections.length },
+  );
 }

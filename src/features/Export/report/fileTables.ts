@@ -11,7 +11,7 @@ import type { Paragraph, Row, Table } from "../../../domain/audit/report";
 import type { Family } from "../../../domain/model/family";
 import type { FileEntry } from "../../../domain/model/file";
 import type { ReportContext } from "./reportContext";
-import { createColumn, createParagraph, MOVE_STATE_TONES } from "./tableParts";
+import { createParagraph, createTable, MOVE_STATE_TONES } from "./tableParts";
 
 function createFileCell(file: FileEntry): Paragraph[] {
   return [
@@ -138,42 +138,38 @@ export function createFamiliesTable(
   context: ReportContext,
   families: AuditFamily[],
 ): Table {
-  const {
-    t,
-    labels: { columns },
-  } = context;
-  return {
-    title: t("audit.families.title"),
-    description: t("audit.families.description"),
-    columns: [
-      createColumn(columns.file, 0.455),
-      createColumn(columns.sizeAndDate, 0.12, "right"),
-      createColumn(columns.score, 0.073, "right"),
-      createColumn(columns.reasons, 0.202),
-      createColumn(columns.status, 0.15),
+  return createTable(
+    context,
+    "families",
+    [
+      ["file", 0.455],
+      ["sizeAndDate", 0.12, "right"],
+      ["score", 0.073, "right"],
+      ["reasons", 0.202],
+      ["status", 0.15],
     ],
-    rows: generateFamilyRows(context, families),
-    rowCount: countFiles(families),
-  };
+    {
+      rows: generateFamilyRows(context, families),
+      rowCount: countFiles(families),
+    },
+  );
 }
 
 export function createOtherFilesTable(
   context: ReportContext,
   families: AuditFamily[],
 ): Table {
-  const {
-    t,
-    labels: { columns },
-  } = context;
-  return {
-    title: t("audit.otherFiles.title"),
-    description: t("audit.otherFiles.description"),
-    columns: [
-      createColumn(columns.file, 0.73),
-      createColumn(columns.sizeAndDate, 0.12, "right"),
-      createColumn(columns.status, 0.15),
+  return createTable(
+    context,
+    "otherFiles",
+    [
+      ["file", 0.73],
+      ["sizeAndDate", 0.12, "right"],
+      ["status", 0.15],
     ],
-    rows: generateOtherFileRows(context, families),
-    rowCount: countFiles(families),
-  };
+    {
+      rows: generateOtherFileRows(context, families),
+      rowCount: countFiles(families),
+    },
+  );
 }

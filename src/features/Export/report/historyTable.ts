@@ -3,8 +3,8 @@ import { describeMoveError } from "../../../common/translations/describe";
 import type { Row, Table } from "../../../domain/audit/report";
 import type { ReportContext } from "./reportContext";
 import {
-  createColumn,
   createParagraph,
+  createTable,
   createTimeCell,
   MOVE_STATE_TONES,
 } from "./tableParts";
@@ -50,21 +50,15 @@ function* generateRows({
 }
 
 export function createHistoryTable(context: ReportContext): Table {
-  const {
-    audit,
-    t,
-    labels: { columns },
-  } = context;
-  return {
-    title: t("audit.history.title"),
-    description: t("audit.history.description"),
-    columns: [
-      createColumn(columns.time, 0.175),
-      createColumn(columns.paths, 0.52),
-      createColumn(columns.size, 0.125, "right"),
-      createColumn(columns.result, 0.18),
+  return createTable(
+    context,
+    "history",
+    [
+      ["time", 0.175],
+      ["paths", 0.52],
+      ["size", 0.125, "right"],
+      ["result", 0.18],
     ],
-    rows: generateRows(context),
-    rowCount: audit.moveRecords.length,
-  };
+    { rows: generateRows(context), rowCount: context.audit.moveRecords.length },
+  );
 }

@@ -3,7 +3,7 @@ import { describeSkipReason } from "../../../common/translations/describe";
 import type { Row, Table } from "../../../domain/audit/report";
 import type { SkipReason } from "../../../domain/model/file";
 import type { ReportContext } from "./reportContext";
-import { createColumn, createParagraph } from "./tableParts";
+import { createParagraph, createTable } from "./tableParts";
 
 function* generateRows({ audit, t }: ReportContext): Generator<Row> {
   const describeReason = memoize((reason: SkipReason) =>
@@ -19,19 +19,16 @@ function* generateRows({ audit, t }: ReportContext): Generator<Row> {
 }
 
 export function createSkippedFilesTable(context: ReportContext): Table {
-  const {
-    audit,
-    t,
-    labels: { columns },
-  } = context;
-  return {
-    title: t("audit.skipped.title"),
-    description: t("audit.skipped.description"),
-    columns: [
-      createColumn(columns.path, 0.65),
-      createColumn(columns.reason, 0.35),
+  return createTable(
+    context,
+    "skipped",
+    [
+      ["path", 0.65],
+      ["reason", 0.35],
     ],
-    rows: generateRows(context),
-    rowCount: audit.skippedFiles.length,
-  };
+    {
+      rows: generateRows(context),
+      rowCount: context.audit.skippedFiles.length,
+    },
+  );
 }

@@ -2,9 +2,15 @@ import {
   formatLocalTime,
   formatUtcOffset,
 } from "../../../domain/audit/localTime";
-import type { Column, Paragraph, Tone } from "../../../domain/audit/report";
+import type {
+  Column,
+  Paragraph,
+  Table,
+  Tone,
+} from "../../../domain/audit/report";
 import type { MoveState } from "../../../domain/model/move";
 import type { Timestamp } from "../../../domain/model/project";
+import type { ReportContext } from "./reportContext";
 
 export const MOVE_STATE_TONES: Record<MoveState, Tone> = {
   moved: "info",
@@ -13,12 +19,31 @@ export const MOVE_STATE_TONES: Record<MoveState, Tone> = {
   restoreBlocked: "warning",
 };
 
-export function createColumn(
-  title: string,
+type Section =
+  "families" | "otherFiles" | "corrections" | "history" | "skipped";
+
+type ColumnDefinition = [
+  titleKey: keyof ReportContext["labels"]["columns"],
   widthRatio: number,
-  alignment: Column["alignment"] = "left",
-): Column {
-  return { title, widthRatio, alignment };
+  alignment?: Column["alignment"],
+];
+
+export function createTable(
+  { t, labels }: ReportContext,
+  section: Section,
+  columns: ColumnDefinition[],
+  content: Pick<Table, "rows" | "rowCount">,
+): Table {
+  return {
+    ...content,
+    title: t(`audit.${section}.title`),
+    description: t(`audit.${section}.description`),
+    columns: columns.map(([titleKey, widthRatio, alignment = "left"]) => ({
+      title: labels.columns[titleKey],
+      widthRatio,
+      alignment,
+    })),
+  };
 }
 
 export function createParagraph(

@@ -11,7 +11,7 @@ import {
 import { getTextHeight, type Typesetter } from "./Typesetter";
 
 /** Where a table's page number goes, once it is known. */
-export interface ContentsEntry {
+interface ContentsEntry {
   pageNumber: number;
   y: number;
 }

@@ -13,7 +13,7 @@ export interface GlyphRun {
 // Glyphs are placed one after another, which is wrong for combining marks,
 // invisible characters, and the scripts that join, reorder or run right to left.
 const UNPRINTABLE_PATTERN =
-  /[\p{M}\p{C}\p{Zl}\p{Zp}\u0530-\u1CFF\uA8E0-\uA8FF]/u;
+  /[\p{M}\p{C}\p{Zl}\p{Zp}\u0530-\u1CFF\uA8F2-\uA8FE]/u;
 
 const RESERVED_BYTES = new Set(
   Array.from("()\\\r\n", (character) => character.charCodeAt(0)),
