@@ -1,14 +1,7 @@
-import type {
-  FileAssessment,
-  RetentionReason,
-  TrackedFile,
-} from "../model/file";
+import type { FileRole, RetentionReason, TrackedFile } from "../model/file";
+import type { FamilySuggestion } from "../retention/suggestFamily";
 
-export interface Member {
-  file: TrackedFile;
-  documentKey: string;
-  assessment: FileAssessment;
-}
+type Member = FamilySuggestion<TrackedFile>["members"][number];
 
 export const WITHIN_DOCUMENT_REASONS: ReadonlySet<RetentionReason> = new Set([
   "signedCopy",
@@ -104,26 +97,26 @@ export function applyChoices(members: readonly Member[]): Member[] {
   if (!keep) return [];
   const documentReason = getDocumentReason(members, keep);
 
+  function getRole(member: Member): FileRole {
+    if (member === keep) return "keep";
+    return superseders.has(member.file.id) ? "staged" : "also-keep";
+  }
+
   return members.map((member) => {
     const { file, documentKey, assessment } = member;
-    const supersededByFileId = superseders.get(file.id) ?? null;
-    if (member === keep || supersededByFileId !== null) {
-      const role = member === keep ? "keep" : "staged";
-      const outcome = {
-        role,
-        retentionReason: null,
-        supersededByFileId,
-      } as const;
-      return { ...member, assessment: { ...assessment, ...outcome } };
-    }
+    const role = getRole(member);
+    // The suggested keep, or a former duplicate, has no reason of its own.
     const needsReason = documentKey !== keep.documentKey && !file.choice?.role;
     const retentionReason =
       assessment.retentionReason ?? (needsReason ? documentReason : null);
-    const outcome = {
-      role: "also-keep",
-      retentionReason,
-      supersededByFileId,
-    } as const;
-    return { ...member, assessment: { ...assessment, ...outcome } };
+    return {
+      ...member,
+      assessment: {
+        ...assessment,
+        role,
+        retentionReason: role === "also-keep" ? retentionReason : null,
+        supersededByFileId: superseders.get(file.id) ?? null,
+      },
+    };
   });
 }

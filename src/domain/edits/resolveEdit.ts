@@ -19,7 +19,7 @@ export interface EditScope {
   regroupedFiles: readonly FileEntry[];
 }
 
-export interface EditOutcome {
+interface EditOutcome {
   /** The scope's files in the same order, with their new choices and families. */
   files: FileEntry[];
   familyId: string | null;

@@ -5,7 +5,7 @@ const DIGIT_PATTERN = /\d/;
 const MAX_SAMPLED_NAMES = 200;
 const COMMON_WORD_SHARE = 0.8;
 
-export interface NameSegment {
+interface NameSegment {
   text: string;
   isDifferent: boolean;
 }

@@ -26,12 +26,13 @@ async function stepToFamily(
   direction: "next" | "previous",
   label: string,
 ) {
-  const heading = app.getControl("heading", label);
-  await expect(async () => {
-    if (await heading.isVisible()) return;
+  // The app bar's heading comes first, and the family's label second.
+  const heading = app.page.getByRole("heading").nth(1);
+  while ((await heading.innerText()) !== label) {
+    const currentLabel = await heading.innerText();
     await app.pressButton(app.t(`families.detail.${direction}`));
-    await heading.waitFor({ timeout: 1000 });
-  }).toPass({ intervals: [0] });
+    await expect(heading).not.toHaveText(currentLabel);
+  }
 }
 
 test("list, detail, edit and picker @main", async ({ app }) => {
@@ -136,7 +137,7 @@ test("not downloaded and skipped files", async ({ app }) => {
 test("already in Review", async ({ app }) => {
   await app.scanSample("Contracts");
   await moveFiles(app);
-  await app.pressButton(app.t("common.done"));
+  await app.pressButton(app.t("common.close"));
   await app.waitForText(app.t("families.tidy.title"));
   await app.captureState("families-after-move");
   await captureFamily(app, "NDA Northwind", "family-in-review");

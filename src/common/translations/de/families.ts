@@ -38,6 +38,7 @@ export const families: Translation<typeof english> = {
     changedByYou: "Von dir geändert",
     newFiles: "Neue Dateien",
     singleFile: "Einzeldatei",
+    bothKept: "Beide bleiben",
     allKept: "Alle {{count, number}} bleiben",
     inReview: "{{count, number}} in Review",
   },

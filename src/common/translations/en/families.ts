@@ -35,6 +35,7 @@ export const families = {
     changedByYou: "Changed by you",
     newFiles: "New files",
     singleFile: "Single file",
+    bothKept: "Both kept",
     allKept: "All {{count, number}} kept",
     inReview: "{{count, number}} in Review",
   },

@@ -38,6 +38,7 @@ export const families: Translation<typeof english> = {
     changedByYou: "Cambiado por ti",
     newFiles: "Archivos nuevos",
     singleFile: "Archivo suelto",
+    bothKept: "Se conservan ambos",
     allKept: "Se conservan los {{count, number}}",
     inReview: "{{count, number}} en Review",
   },

@@ -38,6 +38,7 @@ export const families: Translation<typeof english> = {
     changedByYou: "Modifié par vous",
     newFiles: "Nouveaux fichiers",
     singleFile: "Fichier isolé",
+    bothKept: "Les deux sont gardés",
     allKept: "Les {{count, number}} sont gardés",
     inReview: "{{count, number}} dans Review",
   },

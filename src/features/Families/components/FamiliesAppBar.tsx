@@ -1,3 +1,4 @@
+import { useIsFocused, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionSheet } from "../../../common/components/ActionSheet";
@@ -21,6 +22,10 @@ export function FamiliesAppBar({ projectId, list }: Props): ReactElement {
   const [openSheet, setOpenSheet] = useState<"sort" | "menu" | null>(null);
   const title = project?.name ?? t("families.title");
   const closeSheet = (): void => setOpenSheet(null);
+  const closeSearch = (): void => changeOptions({ query: null });
+
+  // The system's Back closes the search before it leaves the screen.
+  usePreventRemove(useIsFocused() && options.query !== null, closeSearch);
 
   if (options.query !== null) {
     return (
@@ -28,7 +33,7 @@ export function FamiliesAppBar({ projectId, list }: Props): ReactElement {
         label={t("families.search")}
         query={options.query}
         onChangeQuery={(query) => changeOptions({ query })}
-        onClose={() => changeOptions({ query: null })}
+        onClose={closeSearch}
       />
     );
   }

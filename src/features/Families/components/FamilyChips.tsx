@@ -33,7 +33,10 @@ export function getFamilyChips(t: TFunction, family: Family): ChipProps[] {
     const label = t("families.badge.inReview", { count: reviewFileCount });
     chips.push({ tone: "neutral", icon: "tray-full", label });
   } else if (pendingFileCount === 0 && memberCount > 1) {
-    const label = t("families.badge.allKept", { count: memberCount });
+    const label =
+      memberCount === 2
+        ? t("families.badge.bothKept")
+        : t("families.badge.allKept", { count: memberCount });
     chips.push({ tone: "neutral", label });
   }
   return chips;

@@ -9,7 +9,7 @@ import {
 } from "../../../domain/families/familyList";
 import type { Family } from "../../../domain/model/family";
 
-export interface ListOptions {
+interface ListOptions {
   filter: FamilyFilter;
   sort: FamilySort;
   hidesSingles: boolean;
