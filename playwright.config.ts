@@ -14,7 +14,8 @@ const chromiumPath =
 
 const PHONE = { width: 390, height: 844 };
 
-// The states tagged @main are also captured at other sizes and in German.
+// The states tagged @main are also captured at other sizes, with large
+// text and in German.
 const SCREENSHOT_VARIANTS = [
   { name: "light", use: {} },
   { name: "dark", use: { colorScheme: "dark" as const } },
@@ -28,6 +29,7 @@ const SCREENSHOT_VARIANTS = [
     grep: /@main/,
     use: { viewport: { width: 1024, height: 768 } },
   },
+  { name: "large-text", grep: /@main/, use: {} },
   { name: "german", grep: /@main/, use: { locale: "de-DE" } },
 ];
 

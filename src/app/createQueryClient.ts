@@ -8,6 +8,16 @@ import { type ErrorCode, getErrorCode } from "../domain/errors";
 export function createQueryClient(
   onMutationError: (errorCode: ErrorCode) => void,
 ): QueryClient {
+  const mutationCache: MutationCache = new MutationCache({
+    onError(error, _variables, _context, mutation) {
+      const errorCode = getErrorCode(error);
+      if (mutation.options.onError || errorCode === "cancelled") return;
+      onMutationError(errorCode);
+    },
+    // A finite gcTime would poll for as long as a mutation is pending.
+    onSettled: (_data, _error, _variables, _context, mutation) =>
+      mutationCache.remove(mutation),
+  });
   return new QueryClient({
     defaultOptions: {
       // All data is local: it changes only through the app, and needs no
@@ -19,14 +29,8 @@ export function createQueryClient(
         gcTime: 0,
         structuralSharing: false,
       },
-      mutations: { networkMode: "always", gcTime: 0 },
+      mutations: { networkMode: "always", gcTime: Infinity },
     },
-    mutationCache: new MutationCache({
-      onError(error, _variables, _context, mutation) {
-        const errorCode = getErrorCode(error);
-        if (mutation.options.onError || errorCode === "cancelled") return;
-        onMutationError(errorCode);
-      },
-    }),
+    mutationCache,
   });
 }

@@ -1,4 +1,6 @@
+import { openExport, pressShareButton } from "../support/exportSteps";
 import { test } from "../support/fixtures";
+import { confirmMove, moveFiles, openPlan } from "../support/planSteps";
 
 test("empty @main", async ({ app }) => {
   await app.waitForText(app.t("projects.empty.firstIsFree"));
@@ -69,3 +71,39 @@ test("loading and failure", async ({ app }) => {
   await app.waitForText(app.t("common.failureTitle"));
   await app.captureState("projects-failure");
 });
+
+test("list with each status @main", async ({ app }) => {
+  await app.runPreviewControl("Unlock Pro now");
+  await app.startScan("Empty");
+  await app.pressButton(app.t("common.back"));
+  await app.scanSample("Recipes");
+  await openExport(app);
+  await pressShareButton(app, app.t("export.start"));
+  await app.pressButton(app.t("common.back"));
+  await app.pressButton(app.t("common.back"));
+  await app.scanSample("House purchase");
+  await openPlan(app);
+  await app.pressButton(app.t("common.back"));
+  await app.pressButton(app.t("common.back"));
+  await app.scanSample("Thesis");
+  await moveFiles(app);
+  await app.pressButton(app.t("common.done"));
+  await app.scanSample("Contracts");
+  await app.pressButton(app.t("common.back"));
+  await app.waitForText(app.t("projects.status.scanned"));
+  await app.captureState("projects-list");
+});
+
+for (const state of ["recovered", "waiting"] as const) {
+  test(`interrupted move, ${state}`, async ({ app }) => {
+    await app.scanSample("Contracts");
+    await app.runPreviewControl("Stall the fifth move");
+    await openPlan(app);
+    await confirmMove(app);
+    await app.waitForText(/^4$/);
+    if (state === "waiting") await app.runPreviewControl("Revoke access");
+    await app.runPreviewControl("Relaunch");
+    await app.waitForText(app.t(`projects.recovery.${state}.title`));
+    await app.captureState(`projects-recovery-${state}`);
+  });
+}

@@ -8,6 +8,12 @@ import {
 import type { TFunction } from "i18next";
 import { createTranslator } from "../../../src/common/translations/createTranslator";
 
+import { doubleTextSize } from "./doubleTextSize";
+
+// Long enough for a snackbar to fade in and for a list to measure its rows.
+const SETTLE_MS = 300;
+const MIN_TARGET_SIZE = 48;
+
 type Role = Parameters<Page["getByRole"]>[0];
 
 /** Drives the preview as a user does. */
@@ -82,10 +88,31 @@ export class PreviewPage {
     expect(findings).toEqual([]);
   }
 
+  async expectLargeTouchTargets() {
+    const smallControlNames = await this.page
+      .locator(
+        '[role="button"], [role="checkbox"], [role="radio"], [role="switch"]',
+      )
+      .filter({ visible: true })
+      .evaluateAll(
+        (controls, minSize) =>
+          controls
+            .filter((control) => {
+              const { width, height } = control.getBoundingClientRect();
+              return Math.round(Math.min(width, height)) < minSize;
+            })
+            .map((control) => control.ariaLabel ?? control.textContent),
+        MIN_TARGET_SIZE,
+      );
+    expect(smallControlNames).toEqual([]);
+  }
+
   /** Writes artifacts/screenshots/<variant>/<stateName>.png. */
   async captureState(stateName: string) {
     const variant = this.testInfo.project.name.replace("screenshots-", "");
     await this.page.mouse.move(0, 0);
+    if (variant === "large-text") await this.page.evaluate(doubleTextSize);
+    await this.page.waitForTimeout(SETTLE_MS);
     await this.page.screenshot({
       path: `artifacts/screenshots/${variant}/${stateName}.png`,
       style: ".preview-tab { display: none }",

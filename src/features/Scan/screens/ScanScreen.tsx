@@ -29,7 +29,7 @@ export function ScanScreen({
         header={<AppBar leading="none" title={project?.name} />}
         footer={
           <Button
-            variant="tonal"
+            variant="outlined"
             label={t("common.cancel")}
             isBusy={isCancelling}
             onPress={cancelScan}

@@ -9,7 +9,7 @@ import { Banner } from "../../../common/components/Banner";
 import { Chip, ChipRow } from "../../../common/components/Chip";
 import { Text } from "../../../common/components/Text";
 import { useFormatter } from "../../../common/formatting/useFormatter";
-import { describeMarker } from "../../../common/translations/describeMarker";
+import { describeMarker } from "../../../common/translations/describe";
 
 /** Mount it only while memory is active. */
 export function MemoryWeights(): ReactElement {
