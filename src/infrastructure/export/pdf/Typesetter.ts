@@ -10,6 +10,13 @@ export interface TextLine {
   width: number;
 }
 
+// PDF marks a subset with six capital letters and "+" before the font's name.
+const SUBSET_NAMES: Record<FontName, string> = {
+  regular: "SHEAFR+NotoSans-Regular",
+  semibold: "SHEAFS+NotoSans-SemiBold",
+  cjk: "SHEAFC+NotoSansSC-Regular",
+};
+
 // Han, kana and their punctuation, and symbols such as ★ and ① that Noto Sans lacks.
 const CJK_RANGES =
   "\\u2190-\\u26FF\\u2E80-\\u9FFF\\uF900-\\uFAFF\\uFE30-\\uFE4F\\uFF00-\\uFFEF\\u{20000}-\\u{3FFFF}";
@@ -40,7 +47,10 @@ export class Typesetter {
 
   async embedFont(name: FontName): Promise<void> {
     const bytes = await this.loadFont(name);
-    const font = await this.document.embedFont(bytes, { subset: true });
+    const font = await this.document.embedFont(bytes, {
+      subset: true,
+      customName: SUBSET_NAMES[name],
+    });
     this.fonts.set(name, new EmbeddedFont(name, font));
   }
 
