@@ -14,7 +14,7 @@ test("record states @main", async ({ app }) => {
   await moveFiles(app);
   await openHistory(app);
   await restoreFile(app, "Statement of work v2.docx");
-  await app.waitForText(app.t("history.summary.restored", { count: 1 }));
+  await app.getText(app.t("history.summary.restored", { count: 1 })).hover();
   await app.captureState("history-batch");
 
   await app.getText("Statement of work v1.docx").click();

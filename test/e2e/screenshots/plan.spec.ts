@@ -47,7 +47,7 @@ test("collision, divider and directories @main", async ({ app }) => {
   await app.waitForText(app.t("plan.directory.leaveAlone"));
   await app.captureState("plan-directory-menu");
   await app.getText(app.t("plan.directory.leaveAlone")).click();
-  await app.waitForText(app.t("families.edited.keepDirectory"));
+  await app.getText(app.t("families.edited.keepDirectory")).hover();
   await app.captureState("plan-left-alone");
 });
 

@@ -4,7 +4,7 @@ import type { Translation } from "../types";
 export const plan: Translation<typeof english> = {
   title: "Plan de rangement",
   onlyMoves: "À déplacer",
-  disclaimer: "Les suggestions sont un guide, pas une garantie.",
+  disclaimer: "Ces suggestions ne sont pas une garantie.",
   confirmMove: "Confirmer le déplacement",
   totals: {
     moves_one: "à déplacer",
@@ -86,7 +86,8 @@ export const plan: Translation<typeof english> = {
     showNewPlan: "Voir le nouveau plan",
     scanAgainHint: "Puis déplacez les fichiers restants",
     viewHistory: "Voir l’historique",
-    viewHistoryHint: "Restaurez un fichier ou tous",
+    recordHint: "Le détail pour chaque fichier",
+    restoreHint: "Restaurez un fichier ou tous",
     export: "Exporter l’audit",
     exportHint: "Gardez une trace hors du téléphone",
   },

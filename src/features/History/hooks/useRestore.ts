@@ -22,11 +22,10 @@ export function useRestore(
 ): Restore {
   const { t } = useTranslation();
   const services = useServices();
-  const { showSnackbar, hideSnackbar } = useSnackbar();
+  const { showSnackbar } = useSnackbar();
   const { runBatch, ...status } = useBatchRunner(projectId);
 
   async function restoreSelection(selection: RestoreSelection): Promise<void> {
-    hideSnackbar();
     const report = await runBatch((_records, options) =>
       restoreFiles(services, projectId, selection, options),
     );

@@ -34,11 +34,11 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactElement {
   const openFile = useFileOpener(projectId);
   // Null while the search bar is closed.
   const [query, setQuery] = useState<string | null>(null);
-  const [isProblemFilterOn, setIsProblemFilterOn] = useState(false);
+  const [showsOnlyProblems, setShowsOnlyProblems] = useState(false);
   const [detailsItem, setDetailsItem] = useState<HistoryItem | null>(null);
   const [pendingBatch, setPendingBatch] = useState<BatchSummary | null>(null);
   const { startRestore, ...batch } = useRestore(projectId, () =>
-    setIsProblemFilterOn(true),
+    setShowsOnlyProblems(true),
   );
   const showsProgress = useDelayedFlag(batch.isRunning, PROGRESS_DELAY_MS);
   const listQuery = query ?? "";
@@ -47,7 +47,8 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactElement {
     batches,
     ({ counts }) => counts.blocked + counts.missing,
   );
-  const showsOnlyProblems = isProblemFilterOn && problemCount > 0;
+  // The filter's pill goes with the last problem.
+  if (showsOnlyProblems && problemCount === 0) setShowsOnlyProblems(false);
 
   function restoreItem({ record }: HistoryItem): void {
     startRestore({ kind: "file", fileId: record.fileId });
@@ -74,7 +75,7 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactElement {
               icon="alert-outline"
               label={t("history.onlyProblems", { count: problemCount })}
               isSelected={showsOnlyProblems}
-              onPress={() => setIsProblemFilterOn(!showsOnlyProblems)}
+              onPress={() => setShowsOnlyProblems(!showsOnlyProblems)}
             />
           </View>
         )}

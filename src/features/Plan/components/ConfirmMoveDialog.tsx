@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../../app/routes";
 import { Banner } from "../../../common/components/Banner";
 import { Dialog } from "../../../common/components/Dialog";
-import { useSnackbar } from "../../../common/hooks/useSnackbar";
 import { formatLocation } from "../formatLocation";
 import type { PlanOverview } from "../hooks/usePlan";
 
@@ -19,7 +18,6 @@ export function ConfirmMoveDialog({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { hideSnackbar } = useSnackbar();
   const isConfirmedRef = useRef(false);
   const count = plan.moves.length;
   const location = formatLocation(directoryName, plan.reviewDirectoryName);
@@ -28,8 +26,6 @@ export function ConfirmMoveDialog({
     if (isConfirmedRef.current) return;
     isConfirmedRef.current = true;
     onDismiss();
-    // An edit cannot be undone once files move.
-    hideSnackbar();
     // Replacing this screen means that Back cannot return to a finished plan.
     navigation.replace("MoveResult", { projectId: plan.projectId, plan });
   }

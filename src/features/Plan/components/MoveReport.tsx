@@ -10,8 +10,8 @@ import { ScrollContent } from "../../../common/components/ScrollContent";
 import { SectionHeader } from "../../../common/components/SectionHeader";
 import { spacing } from "../../../common/theme/tokens";
 import { describeMoveError } from "../../../common/translations/describe";
-import type { MoveRecord } from "../../../domain/model/move";
 import { getBaseName } from "../../../domain/paths";
+import type { MoveOutcome } from "../moveOutcome";
 import { NextSteps } from "./NextSteps";
 
 /** With more failures, the next steps go above them to stay within reach. */
@@ -20,17 +20,17 @@ const MAX_FAILURES_ABOVE_STEPS = 3;
 interface Props {
   projectId: string;
   summary: ReactNode;
-  failures: MoveRecord[];
+  outcome: MoveOutcome;
 }
 
 export function MoveReport({
   projectId,
   summary,
-  failures,
+  outcome,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const count = failures.length;
-  const nextSteps = <NextSteps projectId={projectId} hasFailures={count > 0} />;
+  const count = outcome.failures.length;
+  const nextSteps = <NextSteps projectId={projectId} outcome={outcome} />;
   if (count === 0) {
     return (
       <ScrollContent isCentered>
@@ -43,7 +43,7 @@ export function MoveReport({
   const areStepsFirst = count > MAX_FAILURES_ABOVE_STEPS;
   return (
     <FlashList
-      data={failures}
+      data={outcome.failures}
       keyExtractor={({ id }) => id}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

@@ -5,19 +5,20 @@ import { CardList } from "../../../common/components/Card";
 import { IconTile } from "../../../common/components/IconTile";
 import { ListRow } from "../../../common/components/ListRow";
 import { useProjectNavigation } from "../../Projects/hooks/useProjectNavigation";
+import type { MoveOutcome } from "../moveOutcome";
 
 interface Props {
   projectId: string;
-  hasFailures: boolean;
+  outcome: MoveOutcome;
 }
 
-export function NextSteps({ projectId, hasFailures }: Props): ReactElement {
+export function NextSteps({ projectId, outcome }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { startScan } = useProjectNavigation();
   return (
     <CardList>
-      {hasFailures && (
+      {outcome.failures.length > 0 && (
         <ListRow
           hasChevron
           leading={<IconTile icon="refresh" />}
@@ -30,7 +31,11 @@ export function NextSteps({ projectId, hasFailures }: Props): ReactElement {
         hasChevron
         leading={<IconTile icon="history" />}
         title={t("plan.result.viewHistory")}
-        subtitle={t("plan.result.viewHistoryHint")}
+        subtitle={t(
+          outcome.movedCount > 0
+            ? "plan.result.restoreHint"
+            : "plan.result.recordHint",
+        )}
         // A restore would make this result outdated, so Back skips it.
         onPress={() => navigation.replace("History", { projectId })}
       />

@@ -59,7 +59,7 @@ function useProgressAnnouncement(progress: BatchProgress | null): void {
  */
 export function useBatchRunner(projectId: string): BatchRunner {
   const { t } = useTranslation();
-  const { showSnackbar } = useSnackbar();
+  const { showSnackbar, hideSnackbar } = useSnackbar();
   const { requestAccess, runWithAccess } = useAccessRecovery();
   const refreshProject = useProjectRefresh();
   const task = useCancellableTask<BatchProgress>();
@@ -101,8 +101,12 @@ export function useBatchRunner(projectId: string): BatchRunner {
     stopBatch: task.cancelTask,
     runBatch: (runAttempt, earlierRecords = []) =>
       task.runTask(async (options) => {
+        // An earlier edit cannot be undone once files move.
+        hideSnackbar();
         const report = await runAttempts(runAttempt, earlierRecords, options);
         await refreshProject(projectId);
+        // The request to stop before leaving no longer applies.
+        hideSnackbar();
         return report;
       }),
   };

@@ -83,7 +83,7 @@ export function MoveResultScreen({
     >
       <MoveReport
         projectId={projectId}
-        failures={outcome.failures}
+        outcome={outcome}
         summary={
           <MoveSummary
             outcome={outcome}

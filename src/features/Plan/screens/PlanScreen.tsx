@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "../../../app/routes";
 import { AppBar } from "../../../common/components/AppBar";
 import { Button } from "../../../common/components/Button";
-import { FilterPill } from "../../../common/components/FilterPill";
 import { Screen } from "../../../common/components/Screen";
 import { Text } from "../../../common/components/Text";
 import { spacing } from "../../../common/theme/tokens";
 import { QueryContent } from "../../Projects/components/QueryContent";
 import { ConfirmMoveDialog } from "../components/ConfirmMoveDialog";
 import { EmptyPlan } from "../components/EmptyPlan";
+import { OnlyMovesToggle } from "../components/OnlyMovesToggle";
 import { PlanList } from "../components/PlanList";
 import { PlanTotals } from "../components/PlanTotals";
 import { type PlanOverview, usePlan } from "../hooks/usePlan";
@@ -58,14 +58,10 @@ export function PlanScreen({
       header={
         <AppBar title={t("plan.title")}>
           {hasMoves && (
-            <View style={styles.toggle}>
-              <FilterPill
-                role="checkbox"
-                label={t("plan.onlyMoves")}
-                isSelected={showsOnlyMoves}
-                onPress={() => setShowsOnlyMoves(!showsOnlyMoves)}
-              />
-            </View>
+            <OnlyMovesToggle
+              isSelected={showsOnlyMoves}
+              onToggle={() => setShowsOnlyMoves(!showsOnlyMoves)}
+            />
           )}
         </AppBar>
       }
@@ -98,7 +94,6 @@ export function PlanScreen({
 }
 
 const styles = StyleSheet.create({
-  toggle: { maxWidth: "50%", marginRight: spacing.md },
   content: {
     flex: 1,
     gap: spacing.md,
