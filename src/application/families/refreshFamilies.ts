@@ -1,5 +1,4 @@
 import difference from "lodash/difference";
-import isEqual from "lodash/isEqual";
 import { reanalyzeFamilies } from "../../domain/analysis/analyzeFiles";
 import type { Family } from "../../domain/model/family";
 import type { FileEntry } from "../../domain/model/file";
@@ -15,7 +14,7 @@ export function getFamilyIds(files: readonly FileEntry[]): string[] {
 }
 
 /**
- * Recomputes the families of `updatedFiles` and saves what differs from
+ * Recomputes the families of `updatedFiles` and saves them in place of
  * `storedFiles`. Both lists hold every member of those families.
  */
 export async function saveFamilies(
@@ -24,16 +23,13 @@ export async function saveFamilies(
   updatedFiles: readonly FileEntry[],
 ): Promise<FamilyChanges> {
   const { families, files } = reanalyzeFamilies(updatedFiles);
-  const storedFilesById = new Map(storedFiles.map((file) => [file.id, file]));
   const removedFamilyIds = difference(
     getFamilyIds(storedFiles),
     families.map(({ id }) => id),
   );
 
   await repositories.families.saveAll(families);
-  await repositories.files.saveAll(
-    files.filter((file) => !isEqual(file, storedFilesById.get(file.id))),
-  );
+  await repositories.files.saveAll(files);
   await repositories.families.removeAll(removedFamilyIds);
   return { savedFamilies: families, removedFamilyIds };
 }

@@ -9,12 +9,7 @@ export function getHistory(
 ): Promise<HistoryBatch[]> {
   return ports.database.runTransaction(async ({ files, moveRecords }) => {
     const records = await moveRecords.listByProject(projectId);
-    const movedFiles = await files.listByIds(
-      records.map(({ fileId }) => fileId),
-    );
-    return groupHistory(
-      records,
-      new Map(movedFiles.map(({ id, location }) => [id, location])),
-    );
+    const fileIds = records.map(({ fileId }) => fileId);
+    return groupHistory(records, await files.getLocationsById(fileIds));
   });
 }

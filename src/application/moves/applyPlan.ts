@@ -1,6 +1,6 @@
 import memoize from "lodash/memoize";
 import { SheafError } from "../../domain/errors";
-import type { FileEntry } from "../../domain/model/file";
+import type { FilePlacement } from "../../domain/model/file";
 import type { MoveRecord } from "../../domain/model/move";
 import type { CleanupPlan, PlannedMove } from "../../domain/model/plan";
 import { getBaseName, getParentPath, joinPath } from "../../domain/paths";
@@ -26,7 +26,7 @@ import { verifyFile } from "./verifyFile";
 
 interface CheckedMove {
   move: PlannedMove;
-  keptFile: FileEntry;
+  keptFile: FilePlacement;
 }
 
 /**
@@ -37,9 +37,7 @@ async function checkPlan(
   { database }: Ports,
   plan: CleanupPlan,
 ): Promise<{ moves: CheckedMove[]; earlierRecords: MoveRecord[] }> {
-  const files = await database.files.listByIds(
-    plan.moves.flatMap((move) => [move.fileId, move.supersededByFileId]),
-  );
+  const files = await database.files.listPlacements(plan.projectId);
   const filesById = new Map(files.map((file) => [file.id, file]));
   const records = await database.moveRecords.listByProject(plan.projectId);
   const latestRecords = new Map(records.map((item) => [item.fileId, item]));
@@ -136,7 +134,7 @@ function createMoveBatch(
     moves.map(({ move, keptFile }) => [move.fileId, keptFile]),
   );
   const ensureDirectory = createDirectoryCreator(index);
-  const verifyKeptFile = memoize((keptFile: FileEntry) =>
+  const verifyKeptFile = memoize((keptFile: FilePlacement) =>
     verifyFile(index, keptFile, "kept", signal),
   );
   return {

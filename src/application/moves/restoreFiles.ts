@@ -50,7 +50,7 @@ async function createEntries(
   selection: RestoreSelection,
 ): Promise<JournalEntry[]> {
   const records = await ports.database.moveRecords.listByProject(projectId);
-  const files = await ports.database.files.listByProject(projectId);
+  const files = await ports.database.files.listPlacements(projectId);
   const reviewPaths = new Map(files.map((file) => [file.id, file.reviewPath]));
   const presentFilesByPath = new Map(
     files

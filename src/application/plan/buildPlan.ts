@@ -28,7 +28,7 @@ export function buildPlan(
       );
     }
     const review = await readReviewContents(directory);
-    const files = await database.files.listByProject(projectId);
+    const files = await database.files.listPlacements(projectId);
     const plan = createPlan({ id: ports.createId(), projectId, files, review });
     await markPlanned(ports, projectId);
     return plan;

@@ -86,6 +86,22 @@ export interface FileAssessment {
 
 export interface FileEntry extends TrackedFile, FileAssessment {}
 
+export const PLACEMENT_KEYS = [
+  "id",
+  "familyId",
+  "relativePath",
+  "sizeBytes",
+  "sha256",
+  "location",
+  "reviewPath",
+  "choice",
+  "role",
+  "supersededByFileId",
+] as const;
+
+/** Where a file is and whether it moves. It loads faster than a whole entry. */
+export type FilePlacement = Pick<FileEntry, (typeof PLACEMENT_KEYS)[number]>;
+
 export type SkipReason =
   | "hidden"
   | "lockFile"

@@ -1,5 +1,5 @@
 import once from "lodash/once";
-import type { FileEntry } from "../model/file";
+import type { FilePlacement } from "../model/file";
 import type { CleanupPlan, KeptFile, PlannedMove } from "../model/plan";
 import { getCollisionKey } from "../paths";
 import { ReviewLayout, type ReviewEntry } from "./reviewLayout";
@@ -13,7 +13,7 @@ export interface ReviewContents {
 interface PlanInput {
   id: string;
   projectId: string;
-  files: readonly FileEntry[];
+  files: readonly FilePlacement[];
   review: ReviewContents;
 }
 
@@ -40,7 +40,7 @@ function createLayout({ files, review }: PlanInput): ReviewLayout {
   );
 }
 
-function countKeptWholeFamilies(files: readonly FileEntry[]): number {
+function countKeptWholeFamilies(files: readonly FilePlacement[]): number {
   const seenIds = new Set<string>();
   const keptWholeIds = new Set<string | null>();
   for (const { familyId, location } of files) {

@@ -1,11 +1,11 @@
-import type { FileEntry } from "../model/file";
+import type { FilePlacement } from "../model/file";
 import type { PlannedMove } from "../model/plan";
 
 /** False once an edit or a rescan has changed what `move` was planned from. */
 export function isMoveCurrent(
   move: PlannedMove,
-  file: FileEntry,
-  keptFile: FileEntry,
+  file: FilePlacement,
+  keptFile: FilePlacement,
 ): boolean {
   return (
     file.location === "original" &&

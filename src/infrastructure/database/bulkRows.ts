@@ -4,16 +4,19 @@
 import { getTableColumns, getTableName, sql, type SQL } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
-import chunk from "lodash/chunk";
-import { yieldToEventLoop } from "../../application/support/task";
-
-const ROWS_PER_CHUNK = 1_000;
+import pick from "lodash/pick";
+import { forEachChunk } from "../../application/support/forEachChunk";
 
 export interface BulkRows<Row> {
   /** In insertion order. Without `condition`, selects every row. */
   selectRows(condition?: SQL): Promise<Row[]>;
+  /** Like `selectRows`, and faster by the columns that it leaves out. */
+  selectColumns<Key extends keyof Row & string>(
+    keys: readonly Key[],
+    condition: SQL,
+  ): Promise<Pick<Row, Key>[]>;
   insertRows(rows: readonly Row[]): Promise<void>;
-  /** Inserts each row, or updates the one with its primary key. */
+  /** Inserts each row, or updates the one with its primary key if it differs. */
   upsertRows(rows: readonly Row[]): Promise<void>;
   deleteRows(condition: SQL | undefined): Promise<void>;
 }
@@ -29,6 +32,13 @@ function getJsonExpression({ name, dataType }: SQLiteColumn): string {
   return `"${name}"`;
 }
 
+function buildSelectClause(columns: Record<string, SQLiteColumn>): SQL {
+  const properties = Object.entries(columns).map(
+    ([key, column]) => `'${key}', ${getJsonExpression(column)}`,
+  );
+  return sql.raw(`SELECT json_group_array(json_object(${properties}))`);
+}
+
 /** The constant parts of the statements, built once per table. */
 function buildClauses(
   table: SQLiteTable,
@@ -37,31 +47,22 @@ function buildClauses(
   const columns = Object.entries(getTableColumns(table));
   const names = columns.map(([, column]) => `"${column.name}"`);
   const values = columns.map(([key]) => `value ->> '$.${key}'`);
-  const properties = columns.map(
-    ([key, column]) => `'${key}', ${getJsonExpression(column)}`,
-  );
-  const assignments = columns
+  const updatedNames = columns
     .filter(([, column]) => !column.primary)
-    .map(([, { name }]) => `"${name}" = excluded."${name}"`);
+    .map(([, column]) => `"${column.name}"`);
+  const oldRow = `(${updatedNames})`;
+  const newRow = `(${updatedNames.map((name) => `excluded.${name}`)})`;
   return {
     from: sql.raw(`FROM ${tableName}`),
-    select: sql.raw(`SELECT json_group_array(json_object(${properties}))`),
+    select: buildSelectClause(getTableColumns(table)),
     insert: sql.raw(
       `INSERT INTO ${tableName} (${names}) SELECT ${values} FROM chunk`,
     ),
     // Without WHERE, SQLite parses ON as the start of a join constraint.
-    onConflict: sql.raw(`WHERE true ON CONFLICT DO UPDATE SET ${assignments}`),
+    onConflict: sql.raw(
+      `WHERE true ON CONFLICT DO UPDATE SET ${oldRow} = ${newRow} WHERE ${oldRow} IS NOT ${newRow}`,
+    ),
   };
-}
-
-async function forEachChunk<Item>(
-  items: readonly Item[],
-  callback: (items: Item[]) => Promise<unknown>,
-): Promise<void> {
-  for (const [index, chunkItems] of chunk(items, ROWS_PER_CHUNK).entries()) {
-    if (index > 0) await yieldToEventLoop();
-    await callback(chunkItems);
-  }
 }
 
 /** A JSON column of `table` must hold an object, an array or null. */
@@ -77,6 +78,22 @@ export function createBulkRows<Table extends SQLiteTable>(
     return JSON.parse(json) as Item[];
   }
 
+  async function selectInChunks<Item>(
+    selectClause: SQL,
+    condition: SQL,
+  ): Promise<Item[]> {
+    const rowIds = await selectJsonArray<number>(
+      sql`SELECT json_group_array(rowid ORDER BY rowid) ${from} WHERE ${condition}`,
+    );
+    const chunks: Item[][] = [];
+    await forEachChunk(rowIds, async (chunkIds) => {
+      // SQLite visits the values of an IN list in ascending order.
+      const query = sql`${selectClause} ${from} WHERE rowid IN (SELECT value FROM json_each(${JSON.stringify(chunkIds)}))`;
+      chunks.push(await selectJsonArray<Item>(query));
+    });
+    return chunks.flat();
+  }
+
   function writeRows(rows: readonly Row[], suffix?: SQL): Promise<void> {
     // Without MATERIALIZED, SQLite would parse each row once per column.
     return forEachChunk(rows, (chunkRows) =>
@@ -89,18 +106,12 @@ export function createBulkRows<Table extends SQLiteTable>(
   }
 
   return {
-    async selectRows(condition = sql`true`) {
-      const rowIds = await selectJsonArray<number>(
-        sql`SELECT json_group_array(rowid ORDER BY rowid) ${from} WHERE ${condition}`,
-      );
-      const chunks: Row[][] = [];
-      await forEachChunk(rowIds, async (chunkIds) => {
-        // SQLite visits the values of an IN list in ascending order.
-        const query = sql`${select} ${from} WHERE rowid IN (SELECT value FROM json_each(${JSON.stringify(chunkIds)}))`;
-        chunks.push(await selectJsonArray<Row>(query));
-      });
-      return chunks.flat();
-    },
+    selectRows: (condition = sql`true`) => selectInChunks(select, condition),
+    selectColumns: (keys, condition) =>
+      selectInChunks(
+        buildSelectClause(pick(getTableColumns(table), keys)),
+        condition,
+      ),
     insertRows: (rows) => writeRows(rows),
     upsertRows: (rows) => writeRows(rows, onConflict),
     async deleteRows(condition) {

@@ -1,5 +1,8 @@
+import pick from "lodash/pick";
 import times from "lodash/times";
+import { PLACEMENT_KEYS } from "../../../src/domain/model/file";
 import type { MoveRecord } from "../../../src/domain/model/move";
+import { createLibsqlConnection } from "../../fakes/libsqlConnection";
 import {
   createDatabaseWithProject,
   createFileEntry,
@@ -77,6 +80,33 @@ describe("files", () => {
     await files.saveAll([createFileEntry("39999")]);
 
     expect(await files.listByIds(times(40_000, String))).toHaveLength(1);
+  });
+
+  test("writes only the files that differ from their stored row", async () => {
+    const connection = createLibsqlConnection();
+    const { files } = await createDatabaseWithProject(connection);
+    await files.saveAll([createFileEntry("a"), createFileEntry("b")]);
+
+    await files.saveAll([
+      createFileEntry("a"),
+      createFileEntry("b", { reviewPath: "Review/b.txt" }),
+    ]);
+
+    const rows = await connection.executeStatement("SELECT changes()", []);
+    expect(rows).toEqual([[1]]);
+  });
+
+  test("loads a placement with the values of its entry", async () => {
+    const { files } = await createDatabaseWithProject();
+    const file = createFileEntry("a", {
+      choice: { role: "keep", familyId: null },
+    });
+
+    await files.saveAll([file]);
+
+    expect(await files.listPlacements(PROJECT.id)).toEqual([
+      pick(file, PLACEMENT_KEYS),
+    ]);
   });
 
   test("replaces a file that has history", async () => {

@@ -1,7 +1,15 @@
-import type { FileEntry } from "../../../domain/model/file";
+import type {
+  FileEntry,
+  FileLocation,
+  FilePlacement,
+} from "../../../domain/model/file";
 
 export interface FileRepository {
   listByProject(projectId: string): Promise<FileEntry[]>;
+  listPlacements(projectId: string): Promise<FilePlacement[]>;
+  getLocationsById(
+    fileIds: readonly string[],
+  ): Promise<Map<string, FileLocation>>;
   listByFamilies(familyIds: readonly string[]): Promise<FileEntry[]>;
   listByIds(fileIds: readonly string[]): Promise<FileEntry[]>;
   /** The files whose original path is below `directoryPath`. */

@@ -1,6 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import type { FileRepository } from "../../../application/ports/repositories/files";
+import { PLACEMENT_KEYS } from "../../../domain/model/file";
 import { createBulkRows, isInList } from "../bulkRows";
 import { files } from "../tables/files";
 
@@ -11,6 +12,15 @@ export function createFileRepository(
   return {
     listByProject: (projectId) =>
       bulkRows.selectRows(eq(files.projectId, projectId)),
+    listPlacements: (projectId) =>
+      bulkRows.selectColumns(PLACEMENT_KEYS, eq(files.projectId, projectId)),
+    async getLocationsById(fileIds) {
+      const rows = await bulkRows.selectColumns(
+        ["id", "location"],
+        isInList(files.id, fileIds),
+      );
+      return new Map(rows.map(({ id, location }) => [id, location]));
+    },
     listByFamilies: (familyIds) =>
       bulkRows.selectRows(isInList(files.familyId, familyIds)),
     listByIds: (fileIds) => bulkRows.selectRows(isInList(files.id, fileIds)),
