@@ -6,6 +6,7 @@ import {
   joinPath,
 } from "../../domain/paths";
 import type { DirectoryEntry, DirectoryHandle } from "../ports/directoryAccess";
+import { forEachChunk } from "../support/forEachChunk";
 import { listDirectory } from "../support/listDirectory";
 
 /** By collision key. Only case-sensitive storage has several entries per key. */
@@ -111,7 +112,9 @@ export class DirectoryIndex {
     const listing: Listing = new Map();
     try {
       const entries = await listDirectory(this.handle, directoryPath);
-      for (const entry of entries) addEntry(listing, entry);
+      await forEachChunk(entries, (chunkEntries) => {
+        for (const entry of chunkEntries) addEntry(listing, entry);
+      });
     } catch (cause) {
       if (getErrorCode(cause) !== "notFound") throw cause;
       // An unmounted volume must not make every file look missing.

@@ -1,4 +1,4 @@
-import groupBy from "lodash/groupBy";
+import { groupByKey } from "../grouping/groupByKey";
 import type { FileEntry, TrackedFile } from "../model/file";
 import type { HashedFile, ScannedTree } from "./scannedTree";
 import {
@@ -70,15 +70,11 @@ export function reconcileFiles(input: ReconciliationInput): Reconciliation {
     returnedFileIds: [],
     newFileCount: 0,
   };
-  const candidatesByPath = new Map(
-    Object.entries(
-      groupBy(
-        knownFiles.filter(
-          ({ id, location }) => location !== "review" || vacatedFileIds.has(id),
-        ),
-        (file) => file.relativePath,
-      ),
+  const candidatesByPath = groupByKey(
+    knownFiles.filter(
+      ({ id, location }) => location !== "review" || vacatedFileIds.has(id),
     ),
+    (file) => file.relativePath,
   );
   const unmatchedFiles = new Set(knownFiles);
 

@@ -1,4 +1,7 @@
+import once from "lodash/once";
+import without from "lodash/without";
 import type { EntryRecord } from "../../../modules/directory-access/types";
+import { groupByKey } from "../../domain/grouping/groupByKey";
 import { getCollisionKey } from "../../domain/paths";
 import { isValidName } from "./relativePaths";
 
@@ -31,31 +34,32 @@ export function toAddressableEntries(entries: EntryRecord[]): EntryRecord[] {
 }
 
 export function createEntryIndex(entries: EntryRecord[]): EntryIndex {
-  // Case-sensitive storage can hold several entries with one collision key.
-  const entriesByKey = new Map<string, EntryRecord[]>();
+  const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
+  // Case-sensitive storage can hold several names with one collision key. Only
+  // a mutation needs the keys, so a scan does not compute them.
+  const getNamesByKey = once(() =>
+    groupByKey([...entriesByName.keys()], getCollisionKey),
+  );
 
-  function getCollidingEntries(name: string): EntryRecord[] {
-    return entriesByKey.get(getCollisionKey(name)) ?? [];
+  function getCollidingNames(name: string): string[] {
+    return getNamesByKey().get(getCollisionKey(name)) ?? [];
   }
 
-  function addEntry(entry: EntryRecord): void {
-    entriesByKey.set(getCollisionKey(entry.name), [
-      ...getCollidingEntries(entry.name),
-      entry,
-    ]);
+  function setCollidingNames(name: string, names: string[]): void {
+    getNamesByKey().set(getCollisionKey(name), names);
   }
 
-  entries.forEach(addEntry);
   return {
-    getEntry: (name) =>
-      getCollidingEntries(name).find((entry) => entry.name === name),
-    isOccupied: (name) => getCollidingEntries(name).length > 0,
-    addEntry,
+    getEntry: (name) => entriesByName.get(name),
+    isOccupied: (name) => getCollidingNames(name).length > 0,
+    addEntry(entry) {
+      const { name } = entry;
+      setCollidingNames(name, [...getCollidingNames(name), name]);
+      entriesByName.set(name, entry);
+    },
     removeEntry(name) {
-      entriesByKey.set(
-        getCollisionKey(name),
-        getCollidingEntries(name).filter((entry) => entry.name !== name),
-      );
+      setCollidingNames(name, without(getCollidingNames(name), name));
+      entriesByName.delete(name);
     },
   };
 }
