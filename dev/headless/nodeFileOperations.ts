@@ -1,6 +1,15 @@
 import { createHash } from "node:crypto";
-import { constants, lstatSync, type Stats } from "node:fs";
-import { open, readdir, rename } from "node:fs/promises";
+import {
+  closeSync,
+  constants,
+  lstatSync,
+  openSync,
+  read,
+  type Stats,
+} from "node:fs";
+import { readdir, rename } from "node:fs/promises";
+import { promisify } from "node:util";
+import clamp from "lodash/clamp";
 import type {
   DirectoryEntry,
   FileDigest,
@@ -14,6 +23,8 @@ const MIN_CHUNK_BYTES = 4096;
 // Without O_NONBLOCK, a file that was replaced by a FIFO would block `open`.
 const READ_FLAGS =
   constants.O_RDONLY | constants.O_NOFOLLOW | constants.O_NONBLOCK;
+
+const readChunk = promisify(read);
 
 function getEntryKind(stats: Stats): DirectoryEntry["kind"] {
   if (stats.isFile()) return "file";
@@ -53,22 +64,25 @@ export async function computeDigest(
 ): Promise<FileDigest> {
   throwIfCancelled(signal);
   const { size } = assertRegularFile(filePath);
+  // With a spare byte, one read both gets a small file and shows its end.
   const chunk = Buffer.allocUnsafe(
-    Math.min(Math.max(size, MIN_CHUNK_BYTES), MAX_CHUNK_BYTES),
+    clamp(size + 1, MIN_CHUNK_BYTES, MAX_CHUNK_BYTES),
   );
   const hash = createHash("sha256");
   let sizeBytes = 0;
-  const file = await open(filePath, READ_FLAGS);
+  const descriptor = openSync(filePath, READ_FLAGS);
   try {
     for (;;) {
-      const { bytesRead } = await file.read(chunk, 0, chunk.length);
+      const { bytesRead } = await readChunk(descriptor, { buffer: chunk });
       throwIfCancelled(signal);
-      if (bytesRead === 0) return { sha256: hash.digest("hex"), sizeBytes };
       hash.update(chunk.subarray(0, bytesRead));
       sizeBytes += bytesRead;
+      const isAtEnd =
+        bytesRead === 0 || (bytesRead < chunk.length && sizeBytes === size);
+      if (isAtEnd) return { sha256: hash.digest("hex"), sizeBytes };
     }
   } finally {
-    await file.close();
+    closeSync(descriptor);
   }
 }
 
