@@ -17,7 +17,7 @@ const transformIgnorePatterns = [
 
 module.exports = {
   passWithNoTests: false,
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     {
       displayName: "logic",

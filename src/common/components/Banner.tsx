@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     minHeight: TOUCH_TARGET_SIZE,
     marginTop: -spacing.xs,
+    paddingVertical: spacing.md,
   },
   label: { flexShrink: 1 },
 });

@@ -15,6 +15,8 @@ export function ScrollContent({
 }: Props): ReactElement {
   return (
     <ScrollView
+      // A hardware keyboard can then scroll content that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, isCentered && styles.centered]}
     >

@@ -13,12 +13,8 @@ export function StatsCard({ stats }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      {stats.map(({ value, label }, index) => (
-        <View
-          key={label}
-          accessible
-          style={[styles.stat, index > 0 && styles.dividedStat]}
-        >
+      {stats.map(({ value, label }) => (
+        <View key={label} accessible style={styles.stat}>
           <Text variant="figure">{value}</Text>
           <Text variant="detail" color="secondary">
             {label}
@@ -30,12 +26,20 @@ export function StatsCard({ stats }: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  card: { flexDirection: "row", paddingVertical: 14 },
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: spacing.sm,
+    paddingVertical: 14,
+  },
   stat: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: "100%",
+    // The card clips the divider of the first stat in each line.
+    marginLeft: -1,
     paddingLeft: 14,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: palette.border,
   },
-  dividedStat: { borderLeftWidth: 1, borderLeftColor: palette.border },
 }));

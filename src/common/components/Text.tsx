@@ -30,6 +30,7 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
   display: 1,
   title: 1.4,
   figure: 1.6,
+  appBar: 1.3,
 };
 
 export function Text({
