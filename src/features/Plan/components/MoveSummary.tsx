@@ -16,7 +16,7 @@ const OUTCOME_TILES: Record<MoveOutcome["kind"], IconTileProps> = {
   allMoved: { icon: "check-bold", tone: "success" },
   someFailed: { icon: "alert-circle-check-outline", tone: "warning" },
   noneMoved: { icon: "alert-circle-outline", tone: "error" },
-  stopped: { icon: "pause", tone: "accent" },
+  stopped: { icon: "pause", tone: "info" },
 };
 
 function describeOutcome(

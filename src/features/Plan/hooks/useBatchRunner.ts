@@ -23,7 +23,7 @@ type BatchAttempt = (
 
 export interface BatchReport {
   /** The latest record of each finished file. */
-  records: MoveRecord[];
+  records: readonly MoveRecord[];
   isStopped: boolean;
   /** Why the batch ended early, unless the user stopped it. */
   errorCode: ErrorCode | null;
@@ -42,6 +42,18 @@ interface BatchRunner extends BatchStatus {
     runAttempt: BatchAttempt,
     earlierRecords?: readonly MoveRecord[],
   ): Promise<BatchReport | null>;
+}
+
+/** A file that is in both lists keeps its record from `laterRecords`. */
+function mergeRecords(
+  earlierRecords: readonly MoveRecord[],
+  laterRecords: readonly MoveRecord[],
+): MoveRecord[] {
+  const records = earlierRecords.concat(laterRecords);
+  const recordsByFileId = new Map(
+    records.map((record) => [record.fileId, record]),
+  );
+  return Array.from(recordsByFileId.values());
 }
 
 function useProgressAnnouncement(progress: BatchProgress | null): void {
@@ -73,15 +85,11 @@ export function useBatchRunner(projectId: string): BatchRunner {
     earlierRecords: readonly MoveRecord[],
     options: Required<TaskOptions<BatchProgress>>,
   ): Promise<BatchReport> {
-    let records = [...earlierRecords];
     try {
       const result = await runWithAccess(projectId, () =>
         runAttempt(earlierRecords, options),
       );
-      const allRecords = records.concat(result.records);
-      records = [
-        ...new Map(allRecords.map((item) => [item.fileId, item])).values(),
-      ];
+      const records = mergeRecords(earlierRecords, result.records);
       if (result.stopReason !== "accessLost") {
         const isStopped = result.stopReason === "stopped";
         return { records, isStopped, errorCode: null };
@@ -90,7 +98,8 @@ export function useBatchRunner(projectId: string): BatchRunner {
         ? runAttempts(runAttempt, records, options)
         : { records, isStopped: true, errorCode: "accessLost" };
     } catch (error) {
-      return { records, isStopped: true, errorCode: getErrorCode(error) };
+      const errorCode = getErrorCode(error);
+      return { records: earlierRecords, isStopped: true, errorCode };
     }
   }
 
