@@ -51,6 +51,7 @@ export function ProjectCard({
       <Touchable
         accessibilityLabel={[
           project.name,
+          project.directoryDisplayName,
           status,
           fileCount,
           reviewSize,
