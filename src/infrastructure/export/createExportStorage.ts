@@ -1,10 +1,23 @@
-import { Directory, File } from "expo-file-system";
+import { Directory, File, FileMode } from "expo-file-system";
 import { zip } from "react-native-zip-archive";
 import type { ExportStorage } from "../../application/ports/export";
 
 /** react-native-zip-archive strips "file://" but does not percent-decode. */
 function getDecodedPath({ uri }: File | Directory): string {
   return decodeURIComponent(uri.replace(/^file:\/\//, "")).replace(/\/$/, "");
+}
+
+/**
+ * On iOS, `File.write` with `append` raises an Objective-C exception when the
+ * disk is full, which ends the app. A file handle rejects instead.
+ */
+async function appendBytes(file: File, bytes: Uint8Array): Promise<void> {
+  const handle = file.open(FileMode.Append);
+  try {
+    await handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
 }
 
 export function createExportStorage(
@@ -19,7 +32,12 @@ export function createExportStorage(
     async appendToFile(filePath, content) {
       const file = await getFile(filePath);
       if (!file.exists) file.create({ intermediates: true });
-      await file.write(content, { append: true });
+      await appendBytes(
+        file,
+        typeof content === "string"
+          ? new TextEncoder().encode(content)
+          : content,
+      );
     },
     async zipDirectory(directoryPath, zipPath) {
       await zip(

@@ -24,6 +24,20 @@ test("appends to a file in a directory that did not exist", async () => {
   );
 });
 
+test("closes the file and rejects when a write fails", async () => {
+  const handle = {
+    writeBytes: jest.fn().mockRejectedValue(new Error("No space left")),
+    close: jest.fn(),
+  };
+  jest.spyOn(File.prototype, "open").mockReturnValueOnce(handle as never);
+
+  await expect(storage.appendToFile("id/a.csv", "one")).rejects.toThrow(
+    "No space left",
+  );
+
+  expect(handle.close).toHaveBeenCalledTimes(1);
+});
+
 test("removes a directory with its files", async () => {
   await storage.appendToFile("id/a.csv", "one");
 
