@@ -3,7 +3,7 @@ import type {
   KeyValueStorage,
 } from "../../src/application/ports/device";
 
-export function createFakeStorage(): KeyValueStorage {
+function createFakeStorage(): KeyValueStorage {
   const valuesByKey = new Map<string, string>();
   return {
     getItem: async (key) => valuesByKey.get(key) ?? null,
