@@ -46,7 +46,7 @@ function buildClauses(
   const tableName = `"${getTableName(table)}"`;
   const columns = Object.entries(getTableColumns(table));
   const names = columns.map(([, column]) => `"${column.name}"`);
-  const values = columns.map(([key]) => `value ->> '$.${key}'`);
+  const values = columns.map((_, index) => `value ->> '$[${index}]'`);
   const updatedNames = columns
     .filter(([, column]) => !column.primary)
     .map(([, column]) => `"${column.name}"`);
@@ -72,6 +72,13 @@ export function createBulkRows<Table extends SQLiteTable>(
 ): BulkRows<Table["$inferSelect"]> {
   type Row = Table["$inferSelect"];
   const { from, select, insert, onConflict } = buildClauses(table);
+
+  const keys = Object.keys(getTableColumns(table)) as (keyof Row)[];
+
+  /** SQLite finds an array element faster than an object key. */
+  function getValues(row: Row): unknown[] {
+    return keys.map((key) => row[key]);
+  }
 
   async function selectJsonArray<Item>(query: SQL): Promise<Item[]> {
     const [json] = await database.get<[string]>(query);
@@ -99,7 +106,7 @@ export function createBulkRows<Table extends SQLiteTable>(
     return forEachChunk(rows, (chunkRows) =>
       database.run(
         sql`WITH chunk AS MATERIALIZED (
-          SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(chunkRows)})
+          SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(chunkRows.map(getValues))})
         ) ${insert} ${suffix}`,
       ),
     );
