@@ -46,6 +46,9 @@ export function Navigator(): ReactElement {
           headerShown: false,
           animation: isMotionReduced ? "none" : "default",
           animationDuration: TRANSITION_MS,
+          // Since iOS 26 a swipe right anywhere goes back by default. That would
+          // compete with member cards and the plan's divider, and cancel a scan.
+          fullScreenGestureEnabled: false,
         }}
       >
         <Stack.Screen name="Projects" component={ProjectsScreen} />

@@ -1,6 +1,6 @@
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, type ReactNode, useMemo } from "react";
-import { useColorScheme } from "react-native";
+import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
+import { Appearance, useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 import { createTheme } from "../common/theme/createTheme";
@@ -20,6 +20,10 @@ export function ThemeProvider({
     () => createTheme(isDark, isMotionReduced),
     [isDark, isMotionReduced],
   );
+  // The keyboard, the iOS pickers and the scroll indicators follow this.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === "system" ? "auto" : appearance);
+  }, [appearance]);
   return (
     <PaperProvider theme={theme}>
       <StatusBar style={isDark ? "light" : "dark"} />

@@ -8,6 +8,8 @@ import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
+const MAX_WIDTH = 560;
+
 export interface BottomSheetProps {
   isVisible: boolean;
   title: string;
@@ -31,6 +33,7 @@ export function BottomSheet({
       onDismiss={onDismiss}
       containerStyle={styles.container}
       surfaceStyle={styles.surface}
+      maxWidth={MAX_WIDTH}
     >
       <View style={styles.header}>
         <Text role="heading" variant="appBar" style={styles.title}>
@@ -59,8 +62,6 @@ const useStyles = createThemedStyles((palette) => ({
   },
   surface: {
     flexShrink: 1,
-    width: "100%",
-    maxWidth: 560,
     maxHeight: "100%",
     borderTopLeftRadius: radii.dialog,
     borderTopRightRadius: radii.dialog,

@@ -10,6 +10,8 @@ import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
 const MAX_ACTIONS_IN_ROW = 2;
+const MAX_WIDTH = 420;
+const MARGIN = 20;
 
 interface Props {
   isVisible: boolean;
@@ -43,6 +45,8 @@ export function Dialog({
       onDismiss={onDismiss}
       containerStyle={styles.container}
       surfaceStyle={styles.surface}
+      maxWidth={MAX_WIDTH}
+      margin={MARGIN}
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -65,11 +69,9 @@ export function Dialog({
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  container: { alignItems: "center", padding: 20 },
+  container: { alignItems: "center", paddingVertical: MARGIN },
   surface: {
     flexShrink: 1,
-    width: "100%",
-    maxWidth: 420,
     maxHeight: "100%",
     borderRadius: radii.dialog,
     backgroundColor: palette.surface,

@@ -4,6 +4,7 @@ import {
   KeyboardAvoidingView,
   type StyleProp,
   StyleSheet,
+  useWindowDimensions,
   View,
   type ViewStyle,
 } from "react-native";
@@ -19,6 +20,9 @@ interface Props {
   onDismiss?: () => void;
   containerStyle?: StyleProp<ViewStyle>;
   surfaceStyle: StyleProp<ViewStyle>;
+  maxWidth: number;
+  /** The least distance from the left and right edges of the window. */
+  margin?: number;
   children: ReactNode;
 }
 
@@ -29,9 +33,14 @@ export function Overlay({
   onDismiss,
   containerStyle,
   surfaceStyle,
+  maxWidth,
+  margin = 0,
   children,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
+  // On iOS Paper draws the surface as two nested views, and would apply a
+  // maxWidth style to the inner one only.
+  const width = Math.min(useWindowDimensions().width - 2 * margin, maxWidth);
   useOverlayRegistration(isVisible);
   if (!isVisible) return null;
   return (
@@ -47,7 +56,7 @@ export function Overlay({
             onDismiss={onDismiss}
             overlayAccessibilityLabel={t("common.close")}
             style={containerStyle}
-            contentContainerStyle={surfaceStyle}
+            contentContainerStyle={[surfaceStyle, { width }]}
           >
             <View
               role="dialog"

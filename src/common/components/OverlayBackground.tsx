@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { useOverlayCount } from "../hooks/useOverlayCount";
 
 /**
- * Hides `children` from TalkBack while an overlay is open. Android has no
- * equivalent of the `aria-modal` that does this for VoiceOver.
+ * Hides `children` from screen readers while an overlay is open. `aria-modal`
+ * does not: Android ignores it, and on iOS it hides only a view's siblings.
  */
 export function OverlayBackground({
   children,
@@ -15,6 +15,7 @@ export function OverlayBackground({
   return (
     <View
       importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
+      accessibilityElementsHidden={isCovered}
       collapsable={false}
       style={styles.fill}
     >
