@@ -17,5 +17,6 @@ export function createNodeExportPorts(): NodeExportPorts {
     renderPdf: createPdfRenderer(loadPackageFont),
     shareFile: async () => {},
     pickPdf: async () => null,
+    removeCachedCopies: async () => {},
   };
 }

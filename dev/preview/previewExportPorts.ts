@@ -51,6 +51,7 @@ export function createPreviewExportPorts(): PreviewExportPorts {
       link.click();
     },
     pickPdf,
+    removeCachedCopies: async () => {},
     setFault: storage.setFault,
   };
 }

@@ -17,6 +17,7 @@ interface SharedFile {
 export interface FakeExportPorts extends ExportPorts {
   storage: FakeExportStorage;
   sharedFiles: SharedFile[];
+  hasCachedCopy: boolean;
   loadedFontNames: FontName[];
   /** What the document picker returns. Null cancels it. */
   pickedPdfUri: string | null;
@@ -32,6 +33,7 @@ export function createFakeExportPorts(): FakeExportPorts {
   const fake: FakeExportPorts = {
     storage: createFakeExportStorage(),
     sharedFiles: [],
+    hasCachedCopy: false,
     loadedFontNames: [],
     pickedPdfUri: null,
     renderPdf(report, options) {
@@ -44,8 +46,12 @@ export function createFakeExportPorts(): FakeExportPorts {
     async shareFile(filePath, mimeType) {
       const bytes = fake.storage.readFile(filePath);
       fake.sharedFiles.push({ name: getBaseName(filePath), mimeType, bytes });
+      fake.hasCachedCopy = true;
     },
     pickPdf: async () => fake.pickedPdfUri,
+    async removeCachedCopies() {
+      fake.hasCachedCopy = false;
+    },
   };
   return fake;
 }

@@ -2,7 +2,10 @@ import type { Ports } from "../ports";
 import { listProjectExports } from "./listProjectExports";
 import { removeUnrecordedExports } from "./removeUnrecordedExports";
 
-/** Also removes the batch exports that include the project, and any preview. */
+/**
+ * Also removes the batch exports that include the project, and any preview or
+ * cached copy, since each can hold its file names.
+ */
 export async function removeProjectExports(
   ports: Ports,
   projectId: string,
@@ -11,4 +14,5 @@ export async function removeProjectExports(
     await ports.database.exportRecords.remove(record.id);
   }
   await removeUnrecordedExports(ports);
+  await ports.exports.removeCachedCopies();
 }

@@ -26,6 +26,8 @@ export interface ExportPorts {
   shareFile(filePath: string, mimeType: string): Promise<void>;
   /** Opens the document picker. Resolves with a URI for `PdfView`, or null on cancel. */
   pickPdf(): Promise<string | null>;
+  /** Removes the copies that `shareFile` and `pickPdf` leave in the cache. */
+  removeCachedCopies(): Promise<void>;
 }
 
 export interface PdfViewProps {

@@ -7,10 +7,18 @@ import { createPdfRenderer } from "./createPdfRenderer";
 import { FONT_ASSETS } from "./fontAssets";
 import type { FontName } from "./pdf/fontLoader";
 
+const SHARED_DIRECTORY_NAME = "shared-export";
+const PICKED_DIRECTORY_NAME = "saved-audit";
+
 async function loadFont(name: FontName): Promise<Uint8Array> {
   // In a release build this copies the font out of the app, with no network.
   const asset = await Asset.fromModule(FONT_ASSETS[name]).downloadAsync();
   return new File(asset.localUri ?? asset.uri).bytes();
+}
+
+function removeCacheDirectory(directoryName: string): void {
+  const directory = new Directory(Paths.cache, directoryName);
+  if (directory.exists) directory.delete();
 }
 
 /** The copy replaces the previous one in `directoryName`. Returns its URI. */
@@ -19,8 +27,8 @@ async function copyToCache(
   directoryName: string,
   fileName: string,
 ): Promise<string> {
+  removeCacheDirectory(directoryName);
   const directory = new Directory(Paths.cache, directoryName);
-  if (directory.exists) directory.delete();
   directory.create();
   const cachedFile = new File(directory, fileName);
   await file.copy(cachedFile);
@@ -29,15 +37,14 @@ async function copyToCache(
 
 // Android's share provider serves the cache directory, but not the no-backup one.
 async function shareCopy(file: File, mimeType: string): Promise<void> {
-  await shareAsync(await copyToCache(file, "shared-export", file.name), {
-    mimeType,
-  });
+  const uri = await copyToCache(file, SHARED_DIRECTORY_NAME, file.name);
+  await shareAsync(uri, { mimeType });
 }
 
 // react-native-pdf percent-decodes its source, which breaks a content:// URI.
 async function pickPdf(): Promise<string | null> {
   const { result } = await File.pickFileAsync({ mimeTypes: "application/pdf" });
-  return result && copyToCache(result, "saved-audit", "audit.pdf");
+  return result && copyToCache(result, PICKED_DIRECTORY_NAME, "audit.pdf");
 }
 
 /** `getPrivateDirectory` resolves with a `file://` URI that backups exclude. */
@@ -53,5 +60,9 @@ export function createExportPorts(
     shareFile: async (filePath, mimeType) =>
       shareCopy(new File(await storage.getFileUri(filePath)), mimeType),
     pickPdf,
+    async removeCachedCopies() {
+      removeCacheDirectory(SHARED_DIRECTORY_NAME);
+      removeCacheDirectory(PICKED_DIRECTORY_NAME);
+    },
   };
 }

@@ -127,6 +127,16 @@ describe("one project", () => {
     expect(ports.exports.storage.listFilePaths()).toEqual([]);
   });
 
+  test("removing the project removes the copy that was shared", async () => {
+    const project = await createScannedProject(FILES);
+    const { ports, projectId } = project;
+    await shareExport(ports, await exportProject(project));
+
+    await removeProject(ports, projectId);
+
+    expect(ports.exports.hasCachedCopy).toBe(false);
+  });
+
   test("a preview is no export", async () => {
     const project = await createScannedProject(FILES);
 

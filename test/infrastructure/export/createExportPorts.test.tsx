@@ -79,3 +79,15 @@ test("previews a copy of the picked PDF", async () => {
 
   expect(uri).toBe(new File(Paths.cache, "saved-audit", "audit.pdf").uri);
 });
+
+test.each(["shared-export", "saved-audit"])(
+  "removes the cached copy in %s",
+  async (directoryName) => {
+    const cachedFile = new File(Paths.cache, directoryName, "copy.pdf");
+    cachedFile.create({ intermediates: true });
+
+    await ports.removeCachedCopies();
+
+    expect(cachedFile.exists).toBe(false);
+  },
+);
