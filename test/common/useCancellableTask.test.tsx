@@ -3,12 +3,9 @@ import { useCancellableTask } from "../../src/common/hooks/useCancellableTask";
 
 async function renderRunningTask() {
   const hook = await renderHook(() => useCancellableTask<number>());
-  const task = jest.fn(
-    (_options: { signal: AbortSignal; onProgress(progress: number): void }) =>
-      new Promise(() => {}),
-  );
+  const task = jest.fn().mockReturnValue(new Promise(() => {}));
   await act(() => void hook.result.current.runTask(task));
-  return { ...hook, task, options: task.mock.calls[0]![0] };
+  return { ...hook, task, options: task.mock.calls[0][0] };
 }
 
 afterEach(() => jest.useRealTimers());

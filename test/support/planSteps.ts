@@ -30,7 +30,7 @@ export async function confirmMove() {
 }
 
 /** From the move result to History. */
-export async function openHistory() {
+async function openHistory() {
   await pressButton(/^View history, /);
   await screen.findByText("History");
 }

@@ -12,3 +12,9 @@ jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   useFonts: () => [true, null],
 }));
+
+// These tests run the whole app on real timers and wait for what it shows, so
+// it also updates between two queries. Events are still fired inside `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

@@ -37,7 +37,7 @@ export function getItemStatus({
 }
 
 /** A file that the user tried to restore, and that did not come back. */
-export function needsAttention(item: HistoryItem): boolean {
+function needsAttention(item: HistoryItem): boolean {
   const status = getItemStatus(item);
   return status === "blocked" || status === "missing";
 }

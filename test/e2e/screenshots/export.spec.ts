@@ -1,8 +1,5 @@
-import {
-  getRowName,
-  openExport,
-  pressShareButton,
-} from "../support/exportSteps";
+import { openExport, pressShareButton } from "../support/exportSteps";
+import { matchPrefix } from "../support/familiesSteps";
 import { test } from "../support/fixtures";
 import type { PreviewPage } from "../support/PreviewPage";
 
@@ -14,7 +11,7 @@ async function openContractsExport(app: PreviewPage) {
 
 async function openSavedAudit(app: PreviewPage, content: string) {
   const chooser = app.page.waitForEvent("filechooser");
-  await app.pressButton(getRowName(app.t("export.savedAudit.title")));
+  await app.pressButton(matchPrefix(app.t("export.savedAudit.title")));
   const buffer = Buffer.from(content);
   await (
     await chooser
@@ -34,7 +31,7 @@ test("formats, done and earlier exports @main", async ({ app }) => {
   await app.captureState("export-earlier");
 
   for (const format of ["PDF", "CSV", "JSON"]) {
-    await app.getControl("checkbox", getRowName(format)).click();
+    await app.getControl("checkbox", matchPrefix(format)).click();
   }
   await app.waitForText(app.t("export.hints.noFormat"));
   await app.captureState("export-no-format");
@@ -62,7 +59,7 @@ test("working, cancelled and failed @main", async ({ app }) => {
 test("PDF preview @main", async ({ app }) => {
   await openContractsExport(app);
   await app.runPreviewControl("Export stalls");
-  await app.pressButton(getRowName(app.t("export.preview.open")));
+  await app.pressButton(matchPrefix(app.t("export.preview.open")));
   await app.waitForText(/^100\s?%$/);
   await app.captureState("export-preview-preparing");
 
@@ -100,7 +97,7 @@ test("batch export @main", async ({ app }) => {
     await app.pressButton(app.t("common.back"));
   }
   await app.pressButton(app.t("projects.batchExport"));
-  await app.getControl("checkbox", getRowName("Recipes")).click();
+  await app.getControl("checkbox", matchPrefix("Recipes")).click();
   await app.captureState("export-batch");
 
   await pressShareButton(app, app.t("export.batch.start", { projectCount: 2 }));
