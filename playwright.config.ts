@@ -29,6 +29,11 @@ const SCREENSHOT_VARIANTS = [
     grep: /@main/,
     use: { viewport: { width: 1024, height: 768 } },
   },
+  {
+    name: "landscape",
+    grep: /@main/,
+    use: { viewport: { width: 844, height: 390 } },
+  },
   { name: "large-text", grep: /@main/, use: {} },
   { name: "german", grep: /@main/, use: { locale: "de-DE" } },
 ];

@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useTheme } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
+import { useSnackbar } from "../common/hooks/useSnackbar";
 import { TRANSITION_MS } from "../common/theme/tokens";
 import { BatchExportScreen } from "../features/Export/screens/BatchExportScreen";
 import { ExportScreen } from "../features/Export/screens/ExportScreen";
@@ -31,6 +32,7 @@ export function Navigator(): ReactElement {
   const { dark, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const recordLastRoute = useLastRouteRecorder();
+  const { hideSnackbarOnNavigation } = useSnackbar();
   const baseTheme = dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
@@ -39,7 +41,10 @@ export function Navigator(): ReactElement {
         colors: { ...baseTheme.colors, background: colors.background },
       }}
       documentTitle={{ enabled: false }}
-      onStateChange={recordLastRoute}
+      onStateChange={(state) => {
+        recordLastRoute(state);
+        hideSnackbarOnNavigation();
+      }}
     >
       <Stack.Navigator
         screenOptions={{

@@ -35,12 +35,7 @@ export function AppBar({
       )}
       <View style={[styles.title, leading === "none" && styles.leadingTitle]}>
         {typeof title === "string" ? (
-          <Text
-            role="heading"
-            variant="appBar"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
+          <Text role="heading" variant="appBar" numberOfLines={2}>
             {title}
           </Text>
         ) : (

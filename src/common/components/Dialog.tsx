@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { useIsCompactLandscape } from "../hooks/useIsCompactLandscape";
 import { createThemedStyles } from "../theme/createThemedStyles";
 import type { Tone } from "../theme/palettes";
 import { radii, spacing } from "../theme/tokens";
@@ -9,8 +10,8 @@ import { IconTile } from "./IconTile";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
-const MAX_ACTIONS_IN_ROW = 2;
 const MAX_WIDTH = 420;
+const MAX_LANDSCAPE_WIDTH = 560;
 const MARGIN = 20;
 
 interface Props {
@@ -19,7 +20,7 @@ interface Props {
   tone?: Tone;
   title: string;
   message?: string;
-  /** The main action comes last. More than two are stacked, the last on top. */
+  /** The main action comes last. Those that do not fit in a row stack, the last on top. */
   actions: ButtonProps[];
   /** Without it, only an action closes the dialog. */
   onDismiss?: () => void;
@@ -37,7 +38,7 @@ export function Dialog({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
-  const isStacked = actions.length > MAX_ACTIONS_IN_ROW;
+  const isCompactLandscape = useIsCompactLandscape();
   return (
     <Overlay
       isVisible={isVisible}
@@ -45,22 +46,22 @@ export function Dialog({
       onDismiss={onDismiss}
       containerStyle={styles.container}
       surfaceStyle={styles.surface}
-      maxWidth={MAX_WIDTH}
+      maxWidth={isCompactLandscape ? MAX_LANDSCAPE_WIDTH : MAX_WIDTH}
       margin={MARGIN}
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {icon && <IconTile icon={icon} tone={tone} />}
+        {icon && !isCompactLandscape && <IconTile icon={icon} tone={tone} />}
         <Text role="heading" variant="figure">
           {title}
         </Text>
         {message !== undefined && <Text color="secondary">{message}</Text>}
         {children}
-        <View style={isStacked ? styles.actionStack : styles.actionRow}>
+        <View style={styles.actions}>
           {actions.map((action) => (
-            <Button key={action.label} {...action} />
+            <Button key={action.label} {...action} style={styles.action} />
           ))}
         </View>
       </ScrollView>
@@ -77,16 +78,11 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   content: { gap: spacing.md, padding: spacing.xl },
-  actionRow: {
+  actions: {
     flexDirection: "row",
     flexWrap: "wrap-reverse",
-    justifyContent: "flex-end",
     gap: spacing.sm,
     marginTop: spacing.sm,
   },
-  actionStack: {
-    flexDirection: "column-reverse",
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-  },
+  action: { flexGrow: 1 },
 }));

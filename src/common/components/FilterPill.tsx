@@ -64,7 +64,7 @@ const useStyles = createThemedStyles((palette) => ({
     gap: spacing.xs,
     minHeight: 36,
     minWidth: TOUCH_TARGET_SIZE,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: palette.border,
     borderRadius: radii.pill,

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsCompactLandscape } from "../hooks/useIsCompactLandscape";
 import { createThemedStyles } from "../theme/createThemedStyles";
 import { MAX_CONTENT_WIDTH, spacing } from "../theme/tokens";
 import { Backdrop } from "./Backdrop";
@@ -9,7 +10,7 @@ import { SnackbarHost } from "./SnackbarHost";
 interface Props {
   /** An AppBar or a SearchBar. */
   header: ReactNode;
-  /** The primary action, pinned to the bottom. */
+  /** The primary action, pinned to the bottom, or to the side in landscape. */
   footer?: ReactNode;
   /** Draws the corner shapes, and the footer without its own surface. */
   hasBackdrop?: boolean;
@@ -25,12 +26,27 @@ export function Screen({
 }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const hasFooter = Boolean(footer);
+  const hasSideFooter = useIsCompactLandscape() && hasFooter;
+  const hasFooterSurface = hasFooter && !hasBackdrop;
+  const bodyInsets = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: hasSideFooter ? 0 : insets.right,
+  };
+  const footerInsets = {
+    paddingBottom: insets.bottom,
+    paddingLeft: hasSideFooter ? 0 : insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <View style={styles.screen}>
       {hasBackdrop && <Backdrop />}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.fill, sideInsets, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, hasSideFooter && styles.row]}
+      >
+        <View style={[styles.fill, bodyInsets]}>
           <View style={[styles.fill, styles.column]}>
             {header}
             <View style={styles.fill}>
@@ -41,12 +57,14 @@ export function Screen({
         </View>
         <View
           style={[
-            sideInsets,
-            { paddingBottom: insets.bottom },
-            Boolean(footer) && !hasBackdrop && styles.footerSurface,
+            footerInsets,
+            hasSideFooter && styles.sideFooter,
+            hasFooterSurface && styles.footerSurface,
+            hasFooterSurface &&
+              (hasSideFooter ? styles.leftBorder : styles.topBorder),
           ]}
         >
-          {Boolean(footer) && (
+          {hasFooter && (
             <View style={[styles.column, styles.footer]}>{footer}</View>
           )}
         </View>
@@ -58,15 +76,18 @@ export function Screen({
 const useStyles = createThemedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   fill: { flex: 1 },
+  row: { flexDirection: "row" },
   column: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  sideFooter: { width: "33%", justifyContent: "flex-end" },
   footerSurface: {
-    borderTopWidth: 1,
-    borderTopColor: palette.border,
+    borderColor: palette.border,
     backgroundColor: palette.surface,
   },
+  topBorder: { borderTopWidth: 1 },
+  leftBorder: { borderLeftWidth: 1 },
 }));

@@ -7,26 +7,35 @@ import { Text } from "./Text";
 
 interface Props {
   stats: { value: string; label: string }[];
+  /** Explains the figures. */
+  caption?: string;
 }
 
-export function StatsCard({ stats }: Props): ReactElement {
+export function StatsCard({ stats, caption }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Card style={styles.card}>
-      {stats.map(({ value, label }) => (
-        <View key={label} accessible style={styles.stat}>
-          <Text variant="figure">{value}</Text>
-          <Text variant="detail" color="secondary">
-            {label}
-          </Text>
-        </View>
-      ))}
+    <Card>
+      <View style={styles.stats}>
+        {stats.map(({ value, label }) => (
+          <View key={label} accessible style={styles.stat}>
+            <Text variant="figure">{value}</Text>
+            <Text variant="detail" color="secondary">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {caption !== undefined && (
+        <Text variant="detail" color="accent" style={styles.caption}>
+          {caption}
+        </Text>
+      )}
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  card: {
+  stats: {
     flexDirection: "row",
     flexWrap: "wrap",
     rowGap: spacing.sm,
@@ -41,5 +50,12 @@ const useStyles = createThemedStyles((palette) => ({
     paddingRight: spacing.xs,
     borderLeftWidth: 1,
     borderLeftColor: palette.border,
+  },
+  caption: {
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+    backgroundColor: palette.tintedSurface,
   },
 }));

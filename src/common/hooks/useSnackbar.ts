@@ -4,6 +4,8 @@ import { createStore, type StoreApi, useStore } from "zustand";
 export interface SnackbarMessage {
   text: string;
   action?: { label: string; onPress: () => void };
+  /** For a message whose screen closes as it appears. */
+  survivesNavigation?: boolean;
 }
 
 interface SnackbarState {
@@ -12,6 +14,7 @@ interface SnackbarState {
   messageCount: number;
   showSnackbar(message: SnackbarMessage): void;
   hideSnackbar(): void;
+  hideSnackbarOnNavigation(): void;
 }
 
 export function createSnackbarStore(): StoreApi<SnackbarState> {
@@ -21,6 +24,10 @@ export function createSnackbarStore(): StoreApi<SnackbarState> {
     showSnackbar: (message) =>
       set((state) => ({ message, messageCount: state.messageCount + 1 })),
     hideSnackbar: () => set({ message: null }),
+    hideSnackbarOnNavigation: () =>
+      set(({ message }) => ({
+        message: message?.survivesNavigation ? message : null,
+      })),
   }));
 }
 
@@ -33,7 +40,7 @@ export function useSnackbarState(): SnackbarState {
 /** Does not re-render the caller when the message changes. */
 export function useSnackbar(): Pick<
   SnackbarState,
-  "showSnackbar" | "hideSnackbar"
+  "showSnackbar" | "hideSnackbar" | "hideSnackbarOnNavigation"
 > {
   return use(SnackbarContext).getInitialState();
 }

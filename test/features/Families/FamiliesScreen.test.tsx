@@ -54,7 +54,7 @@ test("filters by low confidence", async () => {
 test("shows single files on request", async () => {
   await renderScannedApp(FILES);
 
-  await pressControl("checkbox", "Hide 1 single file");
+  await pressControl("checkbox", "Single files 1");
 
   expect(getListedLabels()).toContain("photo");
 });

@@ -44,7 +44,7 @@ test("a project shows its status, file count and size in Review", async () => {
 
   expect(
     await screen.findByRole("button", {
-      name: /^Documents, Documents, Ready to review, 2 files, 0\sB in Review, Today$/,
+      name: /^Documents, Today, Ready to check, 2 files, 0\sB in Review$/,
     }),
   ).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ export const audit: Translation<typeof english> = {
     },
     review: {
       label: "Der Ordner Review",
-      text: "Review liegt im Ordner und spiegelt die ursprünglichen Pfade: Verträge/Entwurf.docx kommt nach Review/Verträge/Entwurf.docx. Ohne Sheaf lässt sich eine Datei wiederherstellen, indem man sie an den im Verlauf genannten Pfad zurücklegt.",
+      text: "Review liegt im Ordner und spiegelt die ursprünglichen Pfade: Verträge/Entwurf.docx kommt nach Review/Verträge/Entwurf.docx. Ohne Sheaf lässt sich eine Datei zurückholen, indem man sie an den im Verlauf genannten Pfad zurücklegt.",
     },
     scores: {
       label: "Punkte",
@@ -70,7 +70,7 @@ export const audit: Translation<typeof english> = {
   history: {
     title: "Verlauf der Verschiebungen",
     description:
-      "Jedes Verschieben und Wiederherstellen, das älteste zuerst, auch die fehlgeschlagenen.",
+      "Jedes Verschieben und Zurückholen, das älteste zuerst, auch die fehlgeschlagenen.",
     batch: "Durchgang {{number}}",
   },
   skipped: {
@@ -100,9 +100,9 @@ export const audit: Translation<typeof english> = {
     },
     moveStates: {
       moved: "verschoben",
-      restored: "wiederhergestellt",
+      restored: "zurückgeholt",
       failed: "nicht verschoben",
-      restoreBlocked: "Wiederherstellung blockiert",
+      restoreBlocked: "Zurückholen blockiert",
     },
     plannedToMove: "Verschieben geplant",
     missing: "fehlt",

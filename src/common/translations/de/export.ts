@@ -27,7 +27,7 @@ export const exportScreens: Translation<typeof english> = {
     title: "Frühere Exporte",
     shareAgain: "Erneut teilen: {{date}}",
   },
-  readTitle: "Auf diesem Handy lesen",
+  readTitle: "Auf diesem Telefon lesen",
   savedAudit: {
     title: "Gespeichertes Protokoll öffnen",
     hint: "Wähle ein PDF aus deinen Dateien",

@@ -5,6 +5,9 @@ export const families: Translation<typeof english> = {
   title: "Familien",
   search: "Dateinamen suchen",
   buildPlan: "Plan erstellen",
+  explanation:
+    "Eine Familie umfasst die Versionen eines Dokuments. Du behältst die beste. Ältere kommen in den Ordner Review, wenn du den Plan bestätigst.",
+  keepPrefix: "Behalten:",
   stats: {
     families_one: "Familie",
     families_other: "Familien",
@@ -17,8 +20,7 @@ export const families: Translation<typeof english> = {
     lowConfidence: "Unsicher {{count, number}}",
     edited: "Geändert {{count, number}}",
     newFiles: "Neue Dateien {{count, number}}",
-    hideSingles_one: "{{count, number}} Einzeldatei ausblenden",
-    hideSingles_other: "{{count, number}} Einzeldateien ausblenden",
+    singleFiles: "Einzeldateien {{count, number}}",
   },
   sort: {
     title: "Familien sortieren",
@@ -51,7 +53,7 @@ export const families: Translation<typeof english> = {
   menu: {
     undo: "Letzte Änderung zurücknehmen",
     history: "Verlauf",
-    historyHint: "Verschobenes ansehen und wiederherstellen",
+    historyHint: "Verschobenes ansehen und zurückholen",
     export: "Protokoll exportieren",
     exportHint: "PDF, CSV oder JSON",
     scanAgainHint: "Deine Änderungen und der Verlauf bleiben",
@@ -65,9 +67,9 @@ export const families: Translation<typeof english> = {
     allKept:
       "Jede Datei bleibt, wo sie ist. Öffne eine Familie, um das zu ändern.",
     inReview_one:
-      "{{count, number}} ältere Datei liegt in Review. Du kannst sie jederzeit wiederherstellen.",
+      "{{count, number}} ältere Datei liegt in Review. Du kannst sie jederzeit zurückholen.",
     inReview_other:
-      "{{count, number}} ältere Dateien liegen in Review. Du kannst sie jederzeit wiederherstellen.",
+      "{{count, number}} ältere Dateien liegen in Review. Du kannst sie jederzeit zurückholen.",
     viewHistory: "Verlauf ansehen",
   },
   noMatch: {
@@ -139,7 +141,7 @@ export const families: Translation<typeof english> = {
     alsoKeep: "Auch behalten",
     stage: "Nach Review",
     open: "Öffnen",
-    restore: "Im Verlauf wiederherstellen",
+    restore: "Im Verlauf zurückholen",
     moveToFamily: "Anderer Familie zuordnen",
     moveToFamilyHint: "Sie gehört zu anderen Dateien",
     split: "Als neue Familie abtrennen",
@@ -159,7 +161,7 @@ export const families: Translation<typeof english> = {
     split: "Als neue Familie abgetrennt",
     keepOnlyOne: "Als Versionen eingestuft",
     keepAll: "Alle Dateien bleiben",
-    reset: "Vorschlag wiederhergestellt",
+    reset: "Auf Vorschlag zurückgesetzt",
     keepDirectory: "Dieser Ordner bleibt unberührt",
     undone: "Änderung zurückgenommen",
   },

@@ -48,11 +48,11 @@ export const plan: Translation<typeof english> = {
     title_one: "{{count, number}} Datei nach Review verschieben?",
     title_other: "{{count, number}} Dateien nach Review verschieben?",
     message_one:
-      "Sie kommt nach {{location}}. Nichts wird gelöscht, und im Verlauf kannst du sie wiederherstellen.",
+      "Sie kommt nach {{location}}. Nichts wird gelöscht, und im Verlauf kannst du sie zurückholen.",
     message_other:
-      "Sie kommen nach {{location}}. Nichts wird gelöscht, und im Verlauf kannst du sie wiederherstellen.",
+      "Sie kommen nach {{location}}. Nichts wird gelöscht, und im Verlauf kannst du sie zurückholen.",
     freeProject:
-      "Damit nutzt du dein kostenloses Projekt. Wiederherstellen und Exportieren bleiben kostenlos.",
+      "Damit nutzt du dein kostenloses Projekt. Zurückholen und Exportieren bleiben kostenlos.",
     confirm_one: "{{count, number}} Datei verschieben",
     confirm_other: "{{count, number}} Dateien verschieben",
   },
@@ -82,11 +82,11 @@ export const plan: Translation<typeof english> = {
     failures_other: "{{count, number}} Dateien wurden nicht verschoben",
     continue: "Fortsetzen",
     finishLater: "Später fortsetzen",
-    showNewPlan: "Neuen Plan zeigen",
+    showNewPlan: "Neuen Plan anzeigen",
     scanAgainHint: "Danach die übrigen verschieben",
     viewHistory: "Verlauf ansehen",
     recordHint: "Was mit jeder Datei geschah",
-    restoreHint: "Eine oder alle wiederherstellen",
+    restoreHint: "Eine oder alle zurückholen",
     export: "Protokoll exportieren",
     exportHint: "Nachweis außerhalb des Telefons",
   },

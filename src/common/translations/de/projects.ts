@@ -7,7 +7,9 @@ export const projects: Translation<typeof english> = {
   newProject: "Neues Projekt",
   batchExport: "Sammelexport",
   settings: "Einstellungen",
-  inReview: "{{size}} in Review",
+  files_one: "Datei",
+  files_other: "Dateien",
+  inReview: "in Review",
   actionsFor: "Aktionen für {{name}}",
   empty: {
     title: "Noch keine Projekte",
@@ -25,9 +27,6 @@ export const projects: Translation<typeof english> = {
     exported: "Exportiert",
   },
   menu: {
-    scanAgainHint: "Auswahl und Verlauf bleiben erhalten",
-    history: "Verlauf",
-    export: "Protokoll exportieren",
     rename: "Umbenennen",
     remove: "Projekt entfernen",
     removeHint: "Entfernt den Eintrag, nie deine Dateien",

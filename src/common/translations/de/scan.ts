@@ -30,5 +30,5 @@ export const scan: Translation<typeof english> = {
     "Nichts wurde verschoben oder geändert. Bereits gelesene Dateien muss Sheaf nicht noch einmal lesen.",
   resume: "Scan fortsetzen",
   chooseOtherDirectory: "Anderen Ordner wählen",
-  showEarlierResult: "Früheres Ergebnis zeigen",
+  showEarlierResult: "Früheres Ergebnis anzeigen",
 };

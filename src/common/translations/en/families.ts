@@ -2,6 +2,9 @@ export const families = {
   title: "Families",
   search: "Search file names",
   buildPlan: "Build plan",
+  explanation:
+    "A family holds the versions of one document. You keep the best. Older ones move to a folder named Review, once you confirm the plan.",
+  keepPrefix: "Keep",
   stats: {
     families_one: "family",
     families_other: "families",
@@ -14,8 +17,7 @@ export const families = {
     lowConfidence: "Low confidence {{count, number}}",
     edited: "Edited {{count, number}}",
     newFiles: "New files {{count, number}}",
-    hideSingles_one: "Hide {{count, number}} single file",
-    hideSingles_other: "Hide {{count, number}} single files",
+    singleFiles: "Single files {{count, number}}",
   },
   sort: {
     title: "Sort families",
@@ -57,7 +59,7 @@ export const families = {
   },
   tidy: {
     title: "Nothing to clean up",
-    noVersions: "No file in this folder looks like a version of another.",
+    noVersions: "No file here looks like a version of another.",
     allKept: "Every file stays where it is. Open a family to change that.",
     inReview_one:
       "{{count, number}} older file is in Review. You can restore it at any time.",

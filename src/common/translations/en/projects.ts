@@ -4,7 +4,9 @@ export const projects = {
   newProject: "New project",
   batchExport: "Batch export",
   settings: "Settings",
-  inReview: "{{size}} in Review",
+  files_one: "file",
+  files_other: "files",
+  inReview: "in Review",
   actionsFor: "Actions for {{name}}",
   empty: {
     title: "No projects yet",
@@ -16,15 +18,12 @@ export const projects = {
   },
   status: {
     draft: "Draft",
-    scanned: "Ready to review",
+    scanned: "Ready to check",
     planned: "Plan ready",
     applied: "Moved",
     exported: "Exported",
   },
   menu: {
-    scanAgainHint: "Keeps your choices and history",
-    history: "History",
-    export: "Export audit",
     rename: "Rename",
     remove: "Remove project",
     removeHint: "Removes the record, never your files",

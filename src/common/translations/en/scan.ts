@@ -6,7 +6,7 @@ export const scan = {
   },
   steps: {
     listing: "Find files",
-    hashing: "Take fingerprints",
+    hashing: "Compare contents",
     grouping: "Group versions",
   },
   filesFound_one: "file found",
@@ -24,7 +24,7 @@ export const scan = {
     failed: "The scan stopped",
   },
   cancelledMessage:
-    "Nothing was moved or changed. Files that Sheaf has already read need not be read again.",
+    "Nothing was moved or changed. Sheaf can carry on from where it stopped.",
   resume: "Resume scan",
   chooseOtherDirectory: "Choose another folder",
   showEarlierResult: "Show the earlier result",

@@ -5,6 +5,9 @@ export const families: Translation<typeof english> = {
   title: "Familias",
   search: "Buscar por nombre",
   buildPlan: "Crear plan",
+  explanation:
+    "Una familia reúne las versiones de un documento. Conservas la mejor y las anteriores van a una carpeta llamada Review cuando confirmas el plan.",
+  keepPrefix: "Conservar",
   stats: {
     families_one: "familia",
     families_other: "familias",
@@ -17,8 +20,7 @@ export const families: Translation<typeof english> = {
     lowConfidence: "Confianza baja {{count, number}}",
     edited: "Editadas {{count, number}}",
     newFiles: "Con archivos nuevos {{count, number}}",
-    hideSingles_one: "Ocultar {{count, number}} archivo suelto",
-    hideSingles_other: "Ocultar {{count, number}} archivos sueltos",
+    singleFiles: "Archivos sueltos {{count, number}}",
   },
   sort: {
     title: "Ordenar familias",
@@ -59,7 +61,7 @@ export const families: Translation<typeof english> = {
     skippedHint_other: "{{count, number}} elementos no se leyeron",
   },
   tidy: {
-    title: "Nada que ordenar",
+    title: "Todo en orden",
     noVersions: "Ningún archivo de esta carpeta parece una versión de otro.",
     allKept:
       "Todos los archivos se quedan donde están. Abre una familia para cambiarlo.",

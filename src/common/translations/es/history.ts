@@ -32,8 +32,8 @@ export const history: Translation<typeof english> = {
     notMoved: "No se movió: {{reason}}",
     pathUnavailable: "No se puede restaurar: ruta no disponible",
     blocked: "No se puede restaurar: {{reason}}",
-    missing: "Ya no está en Review",
-    leftReview: "Ya salió de Review",
+    missing: "No se encuentra en Review",
+    leftReview: "Ya no está en Review",
   },
   remedy: {
     pathOccupied:
@@ -43,9 +43,9 @@ export const history: Translation<typeof english> = {
     missing:
       "Se movió o se borró fuera de Sheaf. Devuélvelo a {{path}} y reinténtalo.",
     nameChanged:
-      "El archivo está a salvo. Devuélvele su nombre en tu app de archivos y vuelve a analizar.",
+      "El archivo está a salvo. Devuélvele su nombre en la app Archivos y vuelve a analizar.",
     other:
-      "El archivo está a salvo en Review. Revisa la carpeta en tu app de archivos y reinténtalo.",
+      "El archivo está a salvo en Review. Revisa la carpeta en la app Archivos y reinténtalo.",
   },
   action: {
     restore: "Restaurar",

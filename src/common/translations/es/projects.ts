@@ -7,7 +7,9 @@ export const projects: Translation<typeof english> = {
   newProject: "Nuevo proyecto",
   batchExport: "Exportación por lotes",
   settings: "Ajustes",
-  inReview: "{{size}} en Review",
+  files_one: "archivo",
+  files_other: "archivos",
+  inReview: "en Review",
   actionsFor: "Acciones para {{name}}",
   empty: {
     title: "Aún no hay proyectos",
@@ -25,9 +27,6 @@ export const projects: Translation<typeof english> = {
     exported: "Exportado",
   },
   menu: {
-    scanAgainHint: "Conserva tus decisiones y el historial",
-    history: "Historial",
-    export: "Exportar auditoría",
     rename: "Cambiar nombre",
     remove: "Quitar proyecto",
     removeHint: "Quita el registro, nunca tus archivos",

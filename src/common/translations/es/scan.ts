@@ -9,7 +9,7 @@ export const scan: Translation<typeof english> = {
   },
   steps: {
     listing: "Buscar archivos",
-    hashing: "Tomar huellas",
+    hashing: "Comparar contenidos",
     grouping: "Agrupar versiones",
   },
   filesFound_one: "archivo encontrado",

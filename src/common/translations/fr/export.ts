@@ -36,7 +36,7 @@ export const exportScreens: Translation<typeof english> = {
   writing: "Création du {{format}}",
   percentage: "{{percentage}} %",
   cancelled: "Export annulé. Rien n’a été enregistré.",
-  backToFormats: "Revenir aux formats",
+  backToFormats: "Retour aux formats",
   done: {
     title_one: "Votre audit est prêt",
     title_other: "Vos audits sont prêts",
@@ -56,7 +56,7 @@ export const exportScreens: Translation<typeof english> = {
       title: "Ce PDF ne s’ouvre pas",
       message:
         "Il est peut-être endommagé ou protégé par un mot de passe. Rien n’a été modifié. Choisissez un autre fichier ou exportez à nouveau l’audit.",
-      action: "Revenir à l’export",
+      action: "Retour à l’export",
     },
   },
   batch: {
@@ -69,7 +69,7 @@ export const exportScreens: Translation<typeof english> = {
       title: "Rien à exporter pour l’instant",
       message:
         "Analysez d’abord un dossier. L’export groupé réunit ensuite les audits de plusieurs projets dans un seul zip.",
-      action: "Revenir aux projets",
+      action: "Retour aux projets",
     },
   },
 };

@@ -5,6 +5,9 @@ export const families: Translation<typeof english> = {
   title: "Familles",
   search: "Rechercher un nom",
   buildPlan: "Créer le plan",
+  explanation:
+    "Une famille réunit les versions d’un document. Vous gardez la meilleure, et les anciennes vont dans un dossier nommé Review une fois le plan confirmé.",
+  keepPrefix: "Garder",
   stats: {
     families_one: "famille",
     families_other: "familles",
@@ -17,8 +20,7 @@ export const families: Translation<typeof english> = {
     lowConfidence: "Confiance faible {{count, number}}",
     edited: "Modifiées {{count, number}}",
     newFiles: "Nouveaux fichiers {{count, number}}",
-    hideSingles_one: "Masquer {{count, number}} fichier isolé",
-    hideSingles_other: "Masquer {{count, number}} fichiers isolés",
+    singleFiles: "Fichiers isolés {{count, number}}",
   },
   sort: {
     title: "Trier les familles",
@@ -166,16 +168,16 @@ export const families: Translation<typeof english> = {
   },
   retention: {
     separateTitle: "Ces documents semblent distincts",
-    cautionTitle: "Conservé par précaution",
+    cautionTitle: "Gardé par précaution",
     differentDirectory:
       "Ils sont dans des dossiers différents : chaque dossier garde le sien.",
     differentNumber:
       "Leurs noms diffèrent par un numéro : chacun reste à sa place.",
     differentDate:
       "Leurs noms diffèrent par une date : chacun reste à sa place.",
-    differentFormat: "Leurs formats diffèrent : chaque format est conservé.",
+    differentFormat: "Leurs formats diffèrent : chaque format est gardé.",
     reviewerCopy:
-      "Plusieurs personnes ou appareils ont pu les modifier : chaque copie est conservée.",
+      "Plusieurs personnes ou appareils ont pu les modifier : chaque copie est gardée.",
     differentName:
       "Leurs noms ne sont pas identiques : chacun reste à sa place.",
     signedCopy:

@@ -3,7 +3,7 @@ import type { Translation } from "../types";
 
 export const history: Translation<typeof english> = {
   title: "Historique",
-  search: "Chercher un fichier ou un dossier",
+  search: "Rechercher un fichier ou dossier",
   onlyProblems: "À vérifier {{count, number}}",
   empty: {
     title: "Aucun déplacement",
@@ -59,7 +59,7 @@ export const history: Translation<typeof english> = {
     originalPath: "Emplacement d’origine",
     reviewPath: "Emplacement dans Review",
     plannedPath: "Emplacement prévu",
-    supersededBy: "Gardé à sa place",
+    supersededBy: "Fichier gardé",
   },
   confirmation: {
     title_one: "Restaurer {{count, number}} fichier\u00a0?",

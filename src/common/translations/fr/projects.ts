@@ -7,7 +7,9 @@ export const projects: Translation<typeof english> = {
   newProject: "Nouveau projet",
   batchExport: "Export groupé",
   settings: "Réglages",
-  inReview: "{{size}} dans Review",
+  files_one: "fichier",
+  files_other: "fichiers",
+  inReview: "dans Review",
   actionsFor: "Actions pour {{name}}",
   empty: {
     title: "Aucun projet pour l’instant",
@@ -25,9 +27,6 @@ export const projects: Translation<typeof english> = {
     exported: "Exporté",
   },
   menu: {
-    scanAgainHint: "Conserve vos choix et l’historique",
-    history: "Historique",
-    export: "Exporter l’audit",
     rename: "Renommer",
     remove: "Retirer le projet",
     removeHint: "Retire la fiche, jamais vos fichiers",

@@ -9,7 +9,7 @@ export const scan: Translation<typeof english> = {
   },
   steps: {
     listing: "Trouver les fichiers",
-    hashing: "Relever les empreintes",
+    hashing: "Comparer les contenus",
     grouping: "Regrouper les versions",
   },
   filesFound_one: "fichier trouvé",

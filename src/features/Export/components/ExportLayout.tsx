@@ -85,7 +85,7 @@ export function ExportLayout({
           ),
           footer: (
             <Button
-              variant="tonal"
+              variant="outlined"
               label={t("common.cancel")}
               isBusy={isCancelling}
               onPress={cancelExport}
@@ -98,15 +98,12 @@ export function ExportLayout({
           body: <ExportResult record={state.record} />,
           footer: (
             <>
+              <Button label={t("common.done")} onPress={returnToChoices} />
               <Button
+                variant="text"
                 icon="export-variant"
                 label={t("export.done.shareAgain")}
                 onPress={() => shareRecord(state.record)}
-              />
-              <Button
-                variant="text"
-                label={t("common.done")}
-                onPress={returnToChoices}
               />
             </>
           ),
@@ -118,7 +115,7 @@ export function ExportLayout({
           ),
           footer: (
             <Button
-              variant="text"
+              variant="outlined"
               label={t("export.backToFormats")}
               onPress={returnToChoices}
             />
@@ -132,7 +129,7 @@ export function ExportLayout({
     <Screen
       header={<AppBar title={title} />}
       footer={footer}
-      hasBackdrop={state.kind === "done"}
+      hasBackdrop={state.kind !== "choosing"}
     >
       {body}
     </Screen>

@@ -22,7 +22,8 @@ export function ExportResult({
   return (
     <ScrollContent isCentered>
       <StateMessage
-        artwork={<IconTile isHero icon="check" tone="success" />}
+        isLarge
+        artwork={<IconTile isHero icon="check-bold" tone="success" />}
         title={title}
         message={t("export.done.message")}
       />

@@ -42,7 +42,10 @@ function TotalsSummary({
         label: t("families.stats.toMove"),
       },
     ];
-    return <StatsCard stats={stats} />;
+    // The terms need no explanation once the user has moved files.
+    const caption =
+      reviewFileCount === 0 ? t("families.explanation") : undefined;
+    return <StatsCard stats={stats} caption={caption} />;
   }
   const reviewNotice = reviewFileCount > 0 && {
     message: t("families.tidy.inReview", { count: reviewFileCount }),

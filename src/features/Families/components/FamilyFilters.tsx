@@ -39,8 +39,8 @@ export function FamilyFilters({
       {singleFileCount > 0 && (
         <FilterPill
           role="checkbox"
-          label={t("families.filter.hideSingles", { count: singleFileCount })}
-          isSelected={options.hidesSingles}
+          label={t("families.filter.singleFiles", { count: singleFileCount })}
+          isSelected={!options.hidesSingles}
           onPress={() => changeOptions({ hidesSingles: !options.hidesSingles })}
         />
       )}

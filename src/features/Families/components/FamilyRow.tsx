@@ -28,7 +28,7 @@ export const FamilyRow = memo(function FamilyRow({
   const { t } = useTranslation();
   const chips = hasChips ? getFamilyChips(t, family) : [];
   const fileCount = t("common.fileCount", { count: family.memberCount });
-  const keepPrefix = `${t("families.role.keep")} `;
+  const keepPrefix = `${t("families.keepPrefix")} `;
   const accessibilityLabel = [
     family.label,
     fileCount,

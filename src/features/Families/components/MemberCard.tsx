@@ -122,16 +122,15 @@ export function MemberCard({
                 {t("families.member.score")}
               </Text>
             </View>
-          </View>
-          <View style={styles.chipRow}>
-            <View style={styles.texts}>
-              <Chips chips={chips} />
+            <View style={styles.chevron}>
+              <Icon
+                name={isExpanded ? "chevron-up" : "chevron-down"}
+                size={20}
+                color="secondary"
+              />
             </View>
-            <Icon
-              name={isExpanded ? "chevron-up" : "chevron-down"}
-              color="secondary"
-            />
           </View>
+          <Chips chips={chips} />
         </Touchable>
         <KeepMarker file={file} onAction={onAction} />
         {isExpanded && <MemberButtons file={file} onAction={onAction} />}
@@ -153,7 +152,7 @@ const useStyles = createThemedStyles((palette) => ({
   texts: { flex: 1, gap: 2 },
   score: { alignItems: "flex-end", marginTop: -spacing.xs },
   caption: { marginTop: -2, fontSize: 12 },
-  chipRow: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xs },
+  chevron: { marginLeft: -spacing.xs, marginRight: -6 },
   // Over the card's body instead of inside it, since buttons must not nest.
   marker: { position: "absolute", top: -2, left: 1 },
   staticMarker: {

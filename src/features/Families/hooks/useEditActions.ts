@@ -81,6 +81,8 @@ export function useEditActions(projectId: string): EditActions {
   function submitEdit(edit: Edit): Promise<void> {
     return saveChange(() => applyEdit(services, projectId, edit), {
       text: t(`families.edited.${edit.kind}`),
+      // The family picker closes after its edit.
+      survivesNavigation: edit.kind === "moveToFamily",
       action: {
         label: t("families.action.undo"),
         onPress: () => void undoLastEdit(),

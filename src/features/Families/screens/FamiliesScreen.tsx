@@ -56,6 +56,7 @@ export function FamiliesScreen({
   );
   const footer = families && !isSearching && (
     <Button
+      variant={totals.pendingFileCount > 0 ? "primary" : "tonal"}
       label={t("families.buildPlan")}
       trailingIcon="arrow-right"
       onPress={() => navigation.navigate("Plan", { projectId })}

@@ -39,29 +39,30 @@ export function FamilyDetailScreen({
     if (id) navigation.setParams({ familyId: id });
   }
 
-  const header = position ? (
-    <AppBar
-      title={t("families.detail.position", {
-        position: position.index + 1,
-        total: position.total,
-      })}
-    >
-      <IconButton
-        icon="chevron-up"
-        accessibilityLabel={t("families.detail.previous")}
-        isDisabled={!position.previousId}
-        onPress={() => showFamily(position.previousId)}
-      />
-      <IconButton
-        icon="chevron-down"
-        accessibilityLabel={t("families.detail.next")}
-        isDisabled={!position.nextId}
-        onPress={() => showFamily(position.nextId)}
-      />
-    </AppBar>
-  ) : (
-    <AppBar title={t("families.detail.title")} />
-  );
+  const header =
+    position && position.total > 1 ? (
+      <AppBar
+        title={t("families.detail.position", {
+          position: position.index + 1,
+          total: position.total,
+        })}
+      >
+        <IconButton
+          icon="chevron-up"
+          accessibilityLabel={t("families.detail.previous")}
+          isDisabled={!position.previousId}
+          onPress={() => showFamily(position.previousId)}
+        />
+        <IconButton
+          icon="chevron-down"
+          accessibilityLabel={t("families.detail.next")}
+          isDisabled={!position.nextId}
+          onPress={() => showFamily(position.nextId)}
+        />
+      </AppBar>
+    ) : (
+      <AppBar title={t("families.detail.title")} />
+    );
   const footer = position?.nextId ? (
     <Button
       label={t("families.detail.next")}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../../app/services";
 import { Card, Divider } from "../../../common/components/Card";
-import { Chip, ChipRow } from "../../../common/components/Chip";
+import { Chip } from "../../../common/components/Chip";
 import type { IconName } from "../../../common/components/Icon";
 import { IconButton } from "../../../common/components/IconButton";
 import { IconTile } from "../../../common/components/IconTile";
@@ -32,6 +32,20 @@ interface Props {
   onShowMenu: () => void;
 }
 
+function Figure({
+  value,
+  label,
+}: {
+  value: string;
+  label: string;
+}): ReactElement {
+  return (
+    <Text variant="detail" color="secondary">
+      <Text variant="detailStrong">{value}</Text> {label}
+    </Text>
+  );
+}
+
 export function ProjectCard({
   project,
   onOpen,
@@ -41,50 +55,51 @@ export function ProjectCard({
   const formatter = useFormatter();
   const currentTime = useServices().getCurrentTime();
   const status = t(`projects.status.${project.status}`);
-  const fileCount = t("common.fileCount", { count: project.fileCount });
-  const reviewSize = t("projects.inReview", {
-    size: formatter.formatBytes(project.reviewBytes),
-  });
+  const figures = [
+    {
+      value: formatter.formatCount(project.fileCount),
+      label: t("projects.files", { count: project.fileCount }),
+    },
+    {
+      value: formatter.formatBytes(project.reviewBytes),
+      label: t("projects.inReview"),
+    },
+  ];
   const day = formatDay(t, formatter, project.updatedAt, currentTime);
+  // A project has its directory's name until it is renamed.
+  const details =
+    project.name === project.directoryDisplayName
+      ? [day]
+      : [project.directoryDisplayName, day];
   return (
     <Card>
       <Touchable
         accessibilityLabel={[
           project.name,
-          project.directoryDisplayName,
+          ...details,
           status,
-          fileCount,
-          reviewSize,
-          day,
+          ...figures.map(({ value, label }) => `${value} ${label}`),
         ].join(", ")}
         onPress={onOpen}
         onLongPress={onShowMenu}
       >
         <View style={styles.header}>
           <IconTile icon="folder-outline" />
-          <View style={styles.names}>
-            <Text variant="bodyStrong">{project.name}</Text>
-            <ChipRow>
-              <Text
-                variant="detail"
-                color="secondary"
-                style={styles.directoryName}
-              >
-                {project.directoryDisplayName}
+          <View style={styles.summary}>
+            <View style={styles.names}>
+              <Text variant="bodyStrong">{project.name}</Text>
+              <Text variant="detail" color="secondary">
+                {details.join(" · ")}
               </Text>
-              <Chip label={status} {...STATUS_CHIPS[project.status]} />
-            </ChipRow>
+            </View>
+            <Chip label={status} {...STATUS_CHIPS[project.status]} />
           </View>
         </View>
         <Divider />
         <View style={styles.footer}>
-          <Text variant="detailStrong">{fileCount}</Text>
-          <Text variant="detail" color="secondary" style={styles.reviewSize}>
-            {reviewSize}
-          </Text>
-          <Text variant="detail" color="secondary">
-            {day}
-          </Text>
+          {figures.map((figure) => (
+            <Figure key={figure.label} {...figure} />
+          ))}
         </View>
       </Touchable>
       <View style={styles.menuButton}>
@@ -105,17 +120,23 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
     padding: 14,
-    paddingRight: TOUCH_TARGET_SIZE,
   },
-  names: { flex: 1, gap: 2 },
-  directoryName: { flexShrink: 1, marginRight: 2 },
+  summary: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  names: { flexGrow: 1, maxWidth: "100%", gap: 2 },
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: spacing.md,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
+    columnGap: spacing.lg,
+    paddingLeft: 14,
+    paddingRight: TOUCH_TARGET_SIZE,
+    paddingVertical: 15,
   },
-  reviewSize: { flexGrow: 1 },
-  menuButton: { position: "absolute", top: spacing.md, right: 0 },
+  menuButton: { position: "absolute", right: 0, bottom: 0 },
 });

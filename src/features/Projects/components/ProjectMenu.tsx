@@ -25,12 +25,14 @@ export function ProjectMenu({
   const scannedProjectActions: SheetAction[] = [
     {
       icon: "history",
-      label: t("projects.menu.history"),
+      label: t("families.menu.history"),
+      description: t("families.menu.historyHint"),
       onPress: () => openProjectScreen(project.id, "History"),
     },
     {
       icon: "export-variant",
-      label: t("projects.menu.export"),
+      label: t("families.menu.export"),
+      description: t("families.menu.exportHint"),
       onPress: () => openProjectScreen(project.id, "Export"),
     },
   ];
@@ -43,7 +45,7 @@ export function ProjectMenu({
         {
           icon: "refresh",
           label: t("common.scanAgain"),
-          description: t("projects.menu.scanAgainHint"),
+          description: t("families.menu.scanAgainHint"),
           onPress: () => startScan(project.id),
         },
         ...(project.status === "draft" ? [] : scannedProjectActions),

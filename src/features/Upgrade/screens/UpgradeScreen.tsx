@@ -27,7 +27,7 @@ export function UpgradeScreen({
 
   // `useProGate` runs the deferred action when its screen regains focus.
   const returnToCaller = useEffectEvent(() => {
-    showSnackbar({ text: t("upgrade.unlocked") });
+    showSnackbar({ text: t("upgrade.unlocked"), survivesNavigation: true });
     if (navigation.isFocused()) navigation.goBack();
   });
   useEffect(() => {
@@ -49,7 +49,7 @@ export function UpgradeScreen({
         )
       }
     >
-      <ScrollContent>
+      <ScrollContent isCentered>
         <UpgradeHeader reason={reason} isOwned={isPro} />
         <BenefitList reason={reason} isOwned={isPro} />
       </ScrollContent>
