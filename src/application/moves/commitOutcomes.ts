@@ -1,4 +1,5 @@
 import keyBy from "lodash/keyBy";
+import { chooseRole } from "../../domain/edits/choices";
 import type { FileEntry } from "../../domain/model/file";
 import type { MoveRecord, MoveState } from "../../domain/model/move";
 import type { Timestamp } from "../../domain/model/project";
@@ -34,16 +35,14 @@ function getUpdatedFile(file: FileEntry, outcome: Outcome): FileEntry | null {
   }
   if (path === entry.sourcePath) return null;
   // The scanned hash stays, so an edited file cannot move again before a rescan.
-  return {
+  const restoredFile: FileEntry = {
     ...file,
     location: "original",
     reviewPath: null,
     relativePath: path,
     name: getBaseName(path),
-    choice: entry.keepsFile
-      ? { familyId: null, ...file.choice, role: "also-keep" }
-      : file.choice,
   };
+  return entry.keepsFile ? chooseRole(restoredFile, "also-keep") : restoredFile;
 }
 
 async function saveFileLocations(
@@ -72,11 +71,11 @@ async function saveFileLocations(
 }
 
 /** Paths whose cached hash no longer describes the file there. */
-function listDoubtfulPaths({ entry, error }: Outcome): string[] {
+function listStaleHashPaths({ entry, error }: Outcome): string[] {
   if (error?.code === "changedSinceScan" || error?.code === "keptFileChanged") {
     return [error.path];
   }
-  return entry.direction === "restore" && !error ? [entry.targetPath] : [];
+  return error ? [] : [entry.record.fromPath];
 }
 
 /**
@@ -105,7 +104,7 @@ export async function commitOutcomes(
     );
     if (records.length === 0) return;
     await moveRecords.appendAll(records);
-    await hashCache.removeAll(projectId, outcomes.flatMap(listDoubtfulPaths));
+    await hashCache.removeAll(projectId, outcomes.flatMap(listStaleHashPaths));
     const updatedFiles = await saveFileLocations(repositories, outcomes);
     if (updatedFiles.length > 0) await corrections.clearUndoStack(projectId);
     await projects.update(

@@ -1,4 +1,4 @@
-import groupBy from "lodash/groupBy";
+import { groupByKey } from "../../domain/grouping/groupByKey";
 import { groupHistory } from "../../domain/history/groupHistory";
 import type { HistoryItem } from "../../domain/history/historyBatch";
 import type { MoveRecord } from "../../domain/model/move";
@@ -62,7 +62,7 @@ async function createEntries(
     new Map(files.map(({ id, location }) => [id, location])),
   );
   // Of two paths that coexisted, only the first to move has seen the other.
-  const coexistingPathsByKey = groupBy(
+  const coexistingPathsByKey = groupByKey(
     [...new Set(records.flatMap((record) => record.coexistingPaths))],
     getCollisionKey,
   );
@@ -93,7 +93,7 @@ async function createEntries(
         supersededByFileId: record.supersededByFileId,
         supersededByPath: record.supersededByPath,
         coexistingPaths:
-          coexistingPathsByKey[getCollisionKey(record.fromPath)] ?? [],
+          coexistingPathsByKey.get(getCollisionKey(record.fromPath)) ?? [],
       },
       keepsFile: selection.kind === "file",
       displacedFileIds: displacedFile ? [displacedFile.id] : [],

@@ -1,3 +1,4 @@
+import { chooseRole } from "../edits/choices";
 import { groupByKey } from "../grouping/groupByKey";
 import type { FileEntry, TrackedFile } from "../model/file";
 import type { HashedFile, ScannedTree } from "./scannedTree";
@@ -40,7 +41,9 @@ function findKnownFile(
 ): FileEntry | undefined {
   const hasSameBytes = ({ sha256 }: FileEntry): boolean =>
     sha256 === file.sha256;
-  const unstagedFile = candidates.find(({ reviewPath }) => reviewPath === null);
+  const unstagedFile =
+    candidates.find(({ location }) => location === "original") ??
+    candidates.find(({ reviewPath }) => reviewPath === null);
   if (unstagedFile && hasSameBytes(unstagedFile)) return unstagedFile;
   return candidates.find(hasSameBytes) ?? unstagedFile;
 }
@@ -54,10 +57,7 @@ function updateKnownFile(knownFile: FileEntry, file: HashedFile): FileEntry {
   };
   if (knownFile.reviewPath === null) return updatedFile;
   // Like a file that is restored on its own, it must not be staged again.
-  return {
-    ...updatedFile,
-    choice: { familyId: null, ...knownFile.choice, role: "also-keep" },
-  };
+  return chooseRole(updatedFile, "also-keep");
 }
 
 /** Matches the files that a scan read to the project's entries. */

@@ -1,3 +1,4 @@
+import { restoreFiles } from "../../../src/application/moves/restoreFiles";
 import { createEditableProject } from "../../support/createEditableProject";
 
 const VERSIONS = ["lease_v1.docx", "lease_v2.docx", "lease_v3.docx"];
@@ -84,6 +85,21 @@ describe("set as keep", () => {
     await project.editFile("setKeep", "lease_v1.docx");
 
     expect((await project.getFile("attachment.docx")).role).toBe("also-keep");
+  });
+
+  test("leaves a file that was sent to Review and then restored on its own", async () => {
+    const project = await createEditableProject(INVOICES);
+    await project.editFile("stage", "invoice_1001.pdf");
+    await project.moveStagedFiles();
+    const { id: fileId } = await project.getFile("invoice_1001.pdf");
+    await restoreFiles(project.ports, project.projectId, {
+      kind: "file",
+      fileId,
+    });
+
+    await project.editFile("setKeep", "invoice_1002.pdf");
+
+    expect((await project.getFile("invoice_1001.pdf")).role).toBe("also-keep");
   });
 });
 

@@ -203,3 +203,34 @@ test("restores a file whose name in Review is another file's original name", asy
     [...files, "a_v1 (2).txt"].sort(),
   );
 });
+
+test("restores a file whose name is a property of Object.prototype", async () => {
+  const project = await createAppliedProject([
+    { path: "constructor", content: "same" },
+    { path: "notes final", content: "same" },
+  ]);
+
+  const { records } = await project.restoreAll();
+
+  expect(records).toMatchObject([
+    { fromPath: "constructor", state: "restored" },
+  ]);
+});
+
+test("a rescan matches an edited file to its own entry, not to the one it displaced", async () => {
+  const project = await createAppliedProject(VERSIONS);
+  const { ports, projectId, directory } = project;
+  directory.addFile({ path: "a_v1.txt", content: "later", modifiedAt: 0 });
+  await project.scanAgain();
+  const { fileId } = (await project.moveFiles()).records[0]!;
+  await project.restoreFile("a_v1.txt");
+  directory.removePath("a_v1.txt");
+  await restoreFiles(ports, projectId, { kind: "file", fileId });
+  directory.writeFile("a_v1.txt", "edited");
+
+  await project.scanAgain();
+
+  expect(await project.listFiles()).toContainEqual(
+    expect.objectContaining({ id: fileId, location: "original" }),
+  );
+});

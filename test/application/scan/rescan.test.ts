@@ -57,6 +57,18 @@ describe("hashing", () => {
     expect(project.directory.callCounts.hashFile).toBe(1);
   });
 
+  test("hashes a new file with the path, size and date of a staged one", async () => {
+    const project = await createStagedProject();
+    const { modifiedAt } = await getFile(project, OLD_VERSION);
+    const content = OLD_VERSION.toUpperCase();
+    project.directory.addFile({ path: OLD_VERSION, content, modifiedAt });
+
+    await runScan(project);
+
+    const newFile = (await listFiles(project)).at(-1);
+    expect(newFile?.sha256).toBe(getContentHash(content));
+  });
+
   test.each(["reportsSizes", "reportsDates"])(
     "hashes every file again when %s is false",
     async (trait) => {
