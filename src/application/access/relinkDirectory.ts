@@ -1,3 +1,4 @@
+import countBy from "lodash/countBy";
 import { getErrorCode, SheafError } from "../../domain/errors";
 import type { FileEntry } from "../../domain/model/file";
 import type { Project } from "../../domain/model/project";
@@ -11,6 +12,7 @@ import type {
 import { findProjectByLocation } from "../projects/findProjectByLocation";
 import { getBookmarkKey } from "../projects/getBookmarkKey";
 import { getProject } from "../projects/getProject";
+import { releaseUnusedGrant } from "../projects/releaseUnusedGrant";
 import { saveDirectoryBookmark } from "../projects/saveDirectoryBookmark";
 import { withProjectDirectory } from "../projects/withProjectDirectory";
 import { hashFile } from "../support/hashFile";
@@ -46,10 +48,13 @@ async function sampleFiles(
     }));
 }
 
+type Comparison = "same" | "different" | "notDownloaded" | "missingFromReview";
+
 async function compareFile(
   directory: DirectoryHandle,
   { file, paths }: SampledFile,
-): Promise<"same" | "different" | "notDownloaded"> {
+): Promise<Comparison> {
+  let comparison: Comparison = "different";
   for (const path of paths) {
     try {
       const { sha256 } = await hashFile(directory, path, file.sizeBytes);
@@ -58,12 +63,30 @@ async function compareFile(
       const code = getErrorCode(error);
       if (code === "accessLost") throw error;
       if (code === "notDownloaded") return code;
+      if (code === "notFound" && path === file.reviewPath) {
+        comparison = "missingFromReview";
+      }
     }
   }
-  return "different";
+  return comparison;
 }
 
-/** Most compared files must match. The recorded location breaks a tie. */
+function isMatch(
+  comparisons: readonly Comparison[],
+  isRecordedLocation: boolean,
+): boolean {
+  const {
+    same = 0,
+    different = 0,
+    missingFromReview = 0,
+  } = countBy(comparisons);
+  // The user may have emptied Review. At another location, an empty Review
+  // suggests a backup from before the move.
+  return isRecordedLocation
+    ? same >= different
+    : same > different + missingFromReview;
+}
+
 async function isSameDirectory(
   ports: Ports,
   project: Project,
@@ -71,33 +94,21 @@ async function isSameDirectory(
 ): Promise<boolean> {
   const owner = await findProjectByLocation(ports, picked.locationId);
   if (owner && owner.id !== project.id) return false;
-  const sample = await sampleFiles(ports, project.id);
-  if (sample.length === 0) return true;
+  // A draft has no recorded file that another directory could contradict.
+  if (project.scannedAt === null) return true;
 
+  const sample = await sampleFiles(ports, project.id);
   const directory = await ports.directoryAccess.openDirectory(picked.bookmark);
   try {
-    const results = await runConcurrently(sample, HASH_CONCURRENCY, (file) =>
-      compareFile(directory, file),
+    const comparisons = await runConcurrently(
+      sample,
+      HASH_CONCURRENCY,
+      (file) => compareFile(directory, file),
     );
-    const lead =
-      results.filter((result) => result === "same").length -
-      results.filter((result) => result === "different").length;
-    return lead > 0 || (lead === 0 && owner !== undefined);
+    return isMatch(comparisons, owner !== undefined);
   } finally {
     await directory.close();
   }
-}
-
-/** On Android, every pick of one directory shares one grant. */
-async function releaseUnusedGrant(
-  ports: Ports,
-  locationId: string,
-  bookmark: string | null,
-): Promise<void> {
-  if (bookmark === null) return;
-  if (await findProjectByLocation(ports, locationId)) return;
-  // Releasing fails when the grant has already ended, which is the goal.
-  await ports.directoryAccess.releaseDirectory(bookmark).catch(() => undefined);
 }
 
 /**

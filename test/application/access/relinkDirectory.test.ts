@@ -72,3 +72,30 @@ test("runs the recovery that was waiting", async () => {
 
   expect(await project.listRecords()).toMatchObject([{ state: "moved" }]);
 });
+
+describe("when most recorded files were staged", () => {
+  const VERSIONS = ["a_v1.txt", "a_v2.txt", "a_v3.txt"];
+
+  test("accepts the same directory after the user has emptied Review", async () => {
+    const project = await createAppliedProject(VERSIONS);
+    project.directory.removePath("Review");
+
+    await expect(pickAgain(project, project.directory)).resolves.not.toThrow();
+  });
+
+  test("refuses a backup from before the move", async () => {
+    const project = await createAppliedProject(VERSIONS);
+    const backup = project.ports.directoryAccess.addDirectory("Old", VERSIONS);
+
+    await expect(pickAgain(project, backup)).rejects.toMatchObject(REFUSAL);
+  });
+});
+
+test("refuses another directory when the last scan found no file", async () => {
+  const project = await createMoveProject(["a.txt"]);
+  project.directory.removePath("a.txt");
+  await project.scanAgain();
+  const other = project.ports.directoryAccess.addDirectory("Other", FILES);
+
+  await expect(pickAgain(project, other)).rejects.toMatchObject(REFUSAL);
+});
