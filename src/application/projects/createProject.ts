@@ -57,7 +57,8 @@ export async function createProject(
     isFreeProject: allowance.kind !== "pro",
   };
   await saveDirectoryBookmark(ports, project.id, picked.bookmark);
-  await ports.database.projects.insert(project);
+  // Before the insert, so that a failure never leaves two free projects.
   if (replacedProjectId) await removeProject(ports, replacedProjectId);
+  await ports.database.projects.insert(project);
   return { project, isExisting: false };
 }

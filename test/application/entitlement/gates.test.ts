@@ -4,21 +4,16 @@ import {
   willUseFreeProject,
 } from "../../../src/application/entitlement/gates";
 import { saveEntitlement } from "../../../src/application/entitlement/saveEntitlement";
-import { applyPlan } from "../../../src/application/moves/applyPlan";
+import { createExport } from "../../../src/application/export/createExport";
 import { buildPlan } from "../../../src/application/plan/buildPlan";
 import { removeProject } from "../../../src/application/projects/removeProject";
-import { setProjectStatus } from "../../../src/application/projects/setProjectStatus";
 import { scanProject } from "../../../src/application/scan/scanProject";
+import { createAuditText } from "../../../src/features/Export/createAuditText";
+import { createAppliedProject } from "../../safety/support/createMoveProject";
 import { createScannedProject } from "../../support/createScannedProject";
 import { createTestPorts } from "../../support/createTestPorts";
 
 const FILES = ["lease_v1.docx", "lease_v2.docx"];
-
-async function createAppliedProject() {
-  const { ports, projectId } = await createScannedProject(FILES);
-  await applyPlan(ports, await buildPlan(ports, projectId));
-  return { ports, projectId };
-}
 
 describe("the free project", () => {
   test("is available on a fresh install", async () => {
@@ -37,16 +32,23 @@ describe("the free project", () => {
     });
   });
 
-  test.each(["applied", "exported"] as const)(
-    "is used up at the status %s",
-    async (status) => {
-      const { ports, projectId } = await createScannedProject(FILES);
+  test("is used up by a move", async () => {
+    const { ports } = await createAppliedProject(FILES);
 
-      await setProjectStatus(ports, projectId, status);
+    expect((await getProjectAllowance(ports)).kind).toBe("upgradeRequired");
+  });
 
-      expect((await getProjectAllowance(ports)).kind).toBe("upgradeRequired");
-    },
-  );
+  test("is used up by an export", async () => {
+    const { ports, projectId } = await createScannedProject(FILES);
+
+    await createExport(ports, {
+      projectIds: [projectId],
+      formats: ["csv"],
+      text: createAuditText("en"),
+    });
+
+    expect((await getProjectAllowance(ports)).kind).toBe("upgradeRequired");
+  });
 
   test("is renewed by removing an unfinished project", async () => {
     const { ports, projectId } = await createScannedProject(FILES);
@@ -57,7 +59,7 @@ describe("the free project", () => {
   });
 
   test("is not renewed by removing a completed project", async () => {
-    const { ports, projectId } = await createAppliedProject();
+    const { ports, projectId } = await createAppliedProject(FILES);
 
     await removeProject(ports, projectId);
 
@@ -65,7 +67,7 @@ describe("the free project", () => {
   });
 
   test("is not renewed by a rescan", async () => {
-    const { ports, projectId } = await createAppliedProject();
+    const { ports, projectId } = await createAppliedProject(FILES);
 
     await scanProject(ports, projectId);
 
@@ -81,7 +83,7 @@ describe("the notice about using the free project", () => {
   });
 
   test("does not apply after the first move", async () => {
-    const { ports, projectId } = await createAppliedProject();
+    const { ports, projectId } = await createAppliedProject(FILES);
 
     expect(await willUseFreeProject(ports, projectId)).toBe(false);
   });
@@ -95,7 +97,7 @@ describe("the notice about using the free project", () => {
 });
 
 test("Pro allows a project after the free one is used up", async () => {
-  const { ports } = await createAppliedProject();
+  const { ports } = await createAppliedProject(FILES);
 
   await saveEntitlement(ports, "order-1");
 

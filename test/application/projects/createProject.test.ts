@@ -1,7 +1,7 @@
+import { recordProjectCompletion } from "../../../src/application/entitlement/recordProjectCompletion";
 import { saveEntitlement } from "../../../src/application/entitlement/saveEntitlement";
 import { createProject } from "../../../src/application/projects/createProject";
 import { listProjects } from "../../../src/application/projects/listProjects";
-import { setProjectStatus } from "../../../src/application/projects/setProjectStatus";
 import { createDraftProject } from "../../support/createScannedProject";
 import { createTestPorts, type TestPorts } from "../../support/createTestPorts";
 
@@ -25,7 +25,7 @@ test("creates the free project as a draft named after its directory", async () =
 
 test("opens the project of a known directory, even past the free limit", async () => {
   const { ports, projectId, directory } = await createDraftProject([]);
-  await setProjectStatus(ports, projectId, "applied");
+  await recordProjectCompletion(ports, projectId);
 
   const result = await createProject(ports, directory.grantAccess());
 
@@ -63,19 +63,16 @@ test("replaces the unfinished free project on request", async () => {
   expect(await listProjectNames(ports)).toEqual(["Taxes"]);
 });
 
-test.each(["applied", "exported"] as const)(
-  "refuses to replace a free project that was %s",
-  async (status) => {
-    const { ports, projectId } = await createDraftProject([]);
-    await setProjectStatus(ports, projectId, status);
+test("refuses to replace a free project that is complete", async () => {
+  const { ports, projectId } = await createDraftProject([]);
+  await recordProjectCompletion(ports, projectId);
 
-    await expect(
-      createProject(ports, pickNewDirectory(ports), {
-        replacedProjectId: projectId,
-      }),
-    ).rejects.toMatchObject({ code: "proRequired" });
-  },
-);
+  await expect(
+    createProject(ports, pickNewDirectory(ports), {
+      replacedProjectId: projectId,
+    }),
+  ).rejects.toMatchObject({ code: "proRequired" });
+});
 
 test("keeps the replaced project when the new one cannot be saved", async () => {
   const { ports, projectId } = await createDraftProject([]);
@@ -86,6 +83,19 @@ test("keeps the replaced project when the new one cannot be saved", async () => 
       replacedProjectId: projectId,
     }),
   ).rejects.toThrow("locked");
+
+  expect(await listProjectNames(ports)).toEqual(["Documents"]);
+});
+
+test("creates no second free project when the first cannot be removed", async () => {
+  const { ports, projectId } = await createDraftProject([]);
+  await ports.batchMutex.acquire();
+
+  await expect(
+    createProject(ports, pickNewDirectory(ports), {
+      replacedProjectId: projectId,
+    }),
+  ).rejects.toMatchObject({ code: "batchInProgress" });
 
   expect(await listProjectNames(ports)).toEqual(["Documents"]);
 });

@@ -21,6 +21,5 @@ export interface FileRepository {
   listInReview(): Promise<FileEntry[]>;
   /** Inserts each file, or replaces the one with its id. */
   saveAll(files: readonly FileEntry[]): Promise<void>;
-  update(fileId: string, changes: Partial<FileEntry>): Promise<void>;
   removeAll(fileIds: readonly string[]): Promise<void>;
 }

@@ -36,9 +36,6 @@ export function createFileRepository(
     },
     listInReview: () => bulkRows.selectRows(eq(files.location, "review")),
     saveAll: bulkRows.upsertRows,
-    async update(fileId, changes) {
-      await database.update(files).set(changes).where(eq(files.id, fileId));
-    },
     removeAll: (fileIds) => bulkRows.deleteRows(isInList(files.id, fileIds)),
   };
 }
