@@ -40,29 +40,16 @@ export function getSuggestion(
   return hasChosenKeep ? suggestion : suggestFamily(candidates, weights);
 }
 
-/** Files in Review or missing keep their recorded score, and are never the keep. */
-function updateAbsentFiles(
-  absentFiles: readonly FileEntry[],
-  presentFiles: readonly FileEntry[],
-  keep: FileEntry,
-): FileEntry[] {
-  const keptIds = new Set<string | null>(
-    presentFiles.filter(({ role }) => role !== "staged").map(({ id }) => id),
-  );
-  return absentFiles.map((file) => {
-    if (file.location === "missing" && file.role !== "staged") {
-      return { ...file, familyId: keep.familyId, role: "also-keep" };
-    }
-    return {
-      ...file,
-      familyId: keep.familyId,
-      role: "staged",
-      retentionReason: null,
-      supersededByFileId: keptIds.has(file.supersededByFileId)
-        ? file.supersededByFileId
-        : keep.id,
-    };
-  });
+/**
+ * A file in Review or missing keeps its recorded score and superseding file,
+ * and is never the keep.
+ */
+function updateAbsentFile(file: FileEntry, familyId: string): FileEntry {
+  if (file.location === "review") {
+    return { ...file, familyId, role: "staged", retentionReason: null };
+  }
+  const role = file.role === "keep" ? "also-keep" : file.role;
+  return { ...file, familyId, role };
 }
 
 /**
@@ -78,18 +65,12 @@ export function analyzeFamily(
   let hasChoices = false;
   for (const { file } of members) {
     if (file.choice !== null) hasChoices = true;
-    if (file.location !== "original" && isAssessed(file))
-      absentFiles.push(file);
+    if (file.location !== "original" && isAssessed(file)) {
+      absentFiles.push(updateAbsentFile(file, familyId));
+    }
   }
   if (absentFiles.length === members.length) {
-    return {
-      families: [],
-      files: absentFiles.map((file) => ({
-        ...file,
-        familyId,
-        supersededByFileId: null,
-      })),
-    };
+    return { families: [], files: absentFiles };
   }
 
   const suggestion = getSuggestion(members, weights);
@@ -105,10 +86,7 @@ export function analyzeFamily(
   const keep = presentFiles.find(({ role }) => role === "keep");
   if (!keep) throw new RangeError(`family ${familyId} has no keep`);
 
-  const files =
-    absentFiles.length > 0
-      ? presentFiles.concat(updateAbsentFiles(absentFiles, presentFiles, keep))
-      : presentFiles;
+  const files = presentFiles.concat(absentFiles);
   return {
     families: [summarizeFamily(familyId, suggestion, keep, files)],
     files,

@@ -26,8 +26,9 @@ export interface AuditFamily {
 /** The one model that the PDF, CSV and JSON render. */
 export interface Audit extends Omit<ProjectRecords, "files" | "families"> {
   generatedAt: Timestamp;
-  /** Sorted by label. Each file is in exactly one entry. */
+  /** Sorted by label. Each file that has a row is in exactly one entry. */
   families: AuditFamily[];
+  /** Includes the missing files that have no row. */
   filesById: ReadonlyMap<string, FileEntry>;
   /** Oldest first. */
   moveRecordsByFileId: ReadonlyMap<string, MoveRecord[]>;
@@ -62,9 +63,18 @@ export function buildAudit(
   { files, families, ...records }: ProjectRecords,
   generatedAt: Timestamp,
 ): Audit {
+  const moveRecordsByFileId = groupByKey(
+    records.moveRecords,
+    ({ fileId }) => fileId,
+  );
+  // A deleted or renamed file keeps its entry for the history that names it.
+  // Without a move of its own, its row would read as a file that still exists.
+  const listedFiles = files.filter(
+    ({ id, location }) => location !== "missing" || moveRecordsByFileId.has(id),
+  );
   // A file in Review keeps its `familyId` after the family itself has gone.
   const familyIds = new Set<string | null>(families.map(({ id }) => id));
-  const filesByFamilyId = groupByKey(files, ({ familyId }) =>
+  const filesByFamilyId = groupByKey(listedFiles, ({ familyId }) =>
     familyIds.has(familyId) ? familyId : null,
   );
   const auditFamilies: AuditFamily[] = sortFamilies(families).map((family) => ({
@@ -80,10 +90,7 @@ export function buildAudit(
     generatedAt,
     families: auditFamilies,
     filesById: new Map(files.map((file) => [file.id, file])),
-    moveRecordsByFileId: groupByKey(
-      records.moveRecords,
-      ({ fileId }) => fileId,
-    ),
+    moveRecordsByFileId,
   };
 }
 

@@ -22,7 +22,8 @@ export function summarizeAudit(audit: Audit): AuditSummary {
     inReview: { fileCount: 0, sizeBytes: 0 },
     missing: { fileCount: 0, sizeBytes: 0 },
   };
-  for (const { location, role, sizeBytes } of audit.filesById.values()) {
+  const files = audit.families.flatMap((family) => family.files);
+  for (const { location, role, sizeBytes } of files) {
     let subtotal = role === "staged" ? summary.plannedToMove : summary.kept;
     if (location === "review") subtotal = summary.inReview;
     if (location === "missing") subtotal = summary.missing;

@@ -80,7 +80,10 @@ export interface FileAssessment {
   reasons: ScoreReason[];
   role: FileRole;
   retentionReason: RetentionReason | null;
-  /** The kept file that makes staging safe. Null unless `role` is "staged". */
+  /**
+   * The kept file that makes staging safe; in Review, the one that did at the
+   * move. Null unless `role` is "staged".
+   */
   supersededByFileId: string | null;
 }
 

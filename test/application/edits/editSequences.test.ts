@@ -114,7 +114,10 @@ async function expectInvariants(project: EditableProject): Promise<void> {
     expect(members.filter(({ role }) => role === "keep")).toMatchObject([
       { id: family.keepFileId, location: "original" },
     ]);
-    for (const file of members.filter(({ role }) => role === "staged")) {
+    const pendingFiles = members.filter(
+      ({ role, location }) => role === "staged" && location === "original",
+    );
+    for (const file of pendingFiles) {
       expect(keptIds).toContain(file.supersededByFileId);
     }
   }

@@ -1,6 +1,7 @@
 import { applyEdit } from "../../../src/application/edits/applyEdit";
 import { getAuditJson } from "../../../src/application/export/getAuditJson";
 import { restoreFiles } from "../../../src/application/moves/restoreFiles";
+import { scanProject } from "../../../src/application/scan/scanProject";
 import { createAuditText } from "../../../src/features/Export/createAuditText";
 import { applyDefaultPlan } from "../../support/createProjectAudit";
 import {
@@ -144,4 +145,47 @@ test("translates the reasons but not the role", async () => {
     role: "keep",
     reasons: "höchste Version v2 (+20); neueste (+10)",
   });
+});
+
+describe("after the keep was renamed and scanned again", () => {
+  async function createProjectWithRenamedKeep() {
+    const project = await createScannedProject(VERSIONS);
+    await applyDefaultPlan(project);
+    project.directory.removePath("Leases/lease v2.docx");
+    project.directory.addFile("Leases/lease v9.docx");
+    await scanProject(project.ports, project.projectId);
+    return project;
+  }
+
+  test("the old name has no row", async () => {
+    const { files } = await readAudit(await createProjectWithRenamedKeep());
+
+    expect(files).toMatchObject([
+      { file: "lease v9.docx" },
+      { file: "lease v1.docx" },
+    ]);
+  });
+
+  test("the summary counts the file once", async () => {
+    const { summary } = await readAudit(await createProjectWithRenamedKeep());
+
+    expect(summary.total.fileCount).toBe(2);
+  });
+
+  test("a file in Review names the file that superseded it at its move", async () => {
+    const audit = await readAudit(await createProjectWithRenamedKeep());
+
+    expect(audit.fileDetails.at(-1).supersededByPath).toBe(VERSIONS[1]);
+  });
+});
+
+test("a file that has left Review keeps its row", async () => {
+  const project = await createScannedProject(VERSIONS);
+  await applyDefaultPlan(project);
+  project.directory.removePath("Review");
+  await restoreFiles(project.ports, project.projectId, { kind: "all" });
+
+  const { files } = await readAudit(project);
+
+  expect(files[1]).toMatchObject({ moveState: "restoreBlocked" });
 });
