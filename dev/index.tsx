@@ -1,6 +1,5 @@
 // Entry point for the browser preview: the same App, with stand-ins.
 import "@expo/metro-runtime";
-import "./preview/preview.css";
 import { registerRootComponent } from "expo";
 import { createPreview } from "./preview/createPreview";
 import { PreviewRoot } from "./preview/PreviewRoot";

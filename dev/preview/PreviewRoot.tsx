@@ -11,6 +11,8 @@ export function PreviewRoot({ preview }: { preview: Preview }): ReactElement {
     useStore(preview);
   return (
     <>
+      {/* Metro drops imported CSS under --no-dev, so it is served from public/. */}
+      <link rel="stylesheet" href="/preview.css" />
       <App key={launchCount} services={services} />
       <ControlPanel preview={preview} />
       {pickerRequest && (
