@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppBar } from "../../../common/components/AppBar";
 import { Button } from "../../../common/components/Button";
+import { CancelTaskButton } from "../../../common/components/CancelTaskButton";
 import { FailureState } from "../../../common/components/FailureState";
 import { Screen } from "../../../common/components/Screen";
 import { Text } from "../../../common/components/Text";
@@ -84,10 +85,8 @@ export function ExportLayout({
             />
           ),
           footer: (
-            <Button
-              variant="outlined"
-              label={t("common.cancel")}
-              isBusy={isCancelling}
+            <CancelTaskButton
+              isCancelling={isCancelling}
               onPress={cancelExport}
             />
           ),

@@ -11,6 +11,7 @@ import { Screen } from "../../../common/components/Screen";
 import { ScrollContent } from "../../../common/components/ScrollContent";
 import { SearchBar } from "../../../common/components/SearchBar";
 import { StateMessage } from "../../../common/components/StateMessage";
+import { useDelayedFlag } from "../../../common/hooks/useDelayedFlag";
 import { spacing } from "../../../common/theme/tokens";
 import type { HistoryItem } from "../../../domain/history/historyBatch";
 import { QueryContent } from "../../Projects/components/QueryContent";
@@ -20,7 +21,6 @@ import { HistoryList } from "../components/HistoryList";
 import { ItemDetailsSheet } from "../components/ItemDetailsSheet";
 import { RestoreProgress } from "../components/RestoreProgress";
 import { type BatchSummary, countRestorable } from "../historyRows";
-import { useDelayedFlag } from "../hooks/useDelayedFlag";
 import { type ProjectHistory, useHistory } from "../hooks/useHistory";
 import { useRestore } from "../hooks/useRestore";
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "../../../app/routes";
 import { AppBar } from "../../../common/components/AppBar";
 import { Button } from "../../../common/components/Button";
+import { CancelTaskButton } from "../../../common/components/CancelTaskButton";
 import { Screen } from "../../../common/components/Screen";
 import { CreationErrorBanner } from "../../Projects/components/CreationErrorBanner";
 import { useProjectCreation } from "../../Projects/hooks/useProjectCreation";
@@ -28,12 +29,7 @@ export function ScanScreen({
         hasBackdrop
         header={<AppBar leading="none" title={project?.name} />}
         footer={
-          <Button
-            variant="outlined"
-            label={t("common.cancel")}
-            isBusy={isCancelling}
-            onPress={cancelScan}
-          />
+          <CancelTaskButton isCancelling={isCancelling} onPress={cancelScan} />
         }
       >
         <ScanProgressView progress={progress} />
