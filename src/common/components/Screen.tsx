@@ -26,47 +26,39 @@ export function Screen({
 }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsCompactLandscape();
   const hasFooter = Boolean(footer);
-  const hasSideFooter = useIsCompactLandscape() && hasFooter;
-  const hasFooterSurface = hasFooter && !hasBackdrop;
-  const bodyInsets = {
+  const columnStyle = !isLandscape && styles.column;
+  const footerStyle = isLandscape
+    ? styles.sideFooter
+    : !hasBackdrop && styles.footerSurface;
+  const outerInsets = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
-    paddingRight: hasSideFooter ? 0 : insets.right,
-  };
-  const footerInsets = {
-    paddingBottom: insets.bottom,
-    paddingLeft: hasSideFooter ? 0 : insets.left,
     paddingRight: insets.right,
   };
   return (
     <View style={styles.screen}>
       {hasBackdrop && <Backdrop />}
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, hasSideFooter && styles.row]}
-      >
-        <View style={[styles.fill, bodyInsets]}>
-          <View style={[styles.fill, styles.column]}>
-            {header}
-            <View style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.fill, outerInsets]}>
+          <View style={columnStyle}>{header}</View>
+          <View style={[styles.fill, isLandscape && styles.row]}>
+            <View style={[styles.fill, columnStyle]}>
               {children}
               <SnackbarHost />
             </View>
+            <View
+              style={[
+                { paddingBottom: insets.bottom },
+                hasFooter && footerStyle,
+              ]}
+            >
+              {hasFooter && (
+                <View style={[columnStyle, styles.footer]}>{footer}</View>
+              )}
+            </View>
           </View>
-        </View>
-        <View
-          style={[
-            footerInsets,
-            hasSideFooter && styles.sideFooter,
-            hasFooterSurface && styles.footerSurface,
-            hasFooterSurface &&
-              (hasSideFooter ? styles.leftBorder : styles.topBorder),
-          ]}
-        >
-          {hasFooter && (
-            <View style={[styles.column, styles.footer]}>{footer}</View>
-          )}
         </View>
       </KeyboardAvoidingView>
     </View>
@@ -83,11 +75,10 @@ const useStyles = createThemedStyles((palette) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  sideFooter: { width: "33%", justifyContent: "flex-end" },
+  sideFooter: { width: "30%", justifyContent: "flex-end" },
   footerSurface: {
-    borderColor: palette.border,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
     backgroundColor: palette.surface,
   },
-  topBorder: { borderTopWidth: 1 },
-  leftBorder: { borderLeftWidth: 1 },
 }));
