@@ -12,6 +12,8 @@ import { CONTENT_BOTTOM, CONTENT_WIDTH, MARGIN, TEXT_STYLES } from "./pdfTheme";
 import { TableWriter } from "./TableWriter";
 import { Typesetter } from "./Typesetter";
 
+type Fontkit = Parameters<PDFDocument["registerFontkit"]>[0];
+
 // Compression makes a PDF a quarter of the size, but without a JIT it takes
 // three times as long as the layout. A longer report is compressed only in a zip.
 const MAX_COMPRESSED_ROW_COUNT = 6000;
@@ -22,7 +24,8 @@ const FOOTER_TEXT_WIDTH = CONTENT_WIDTH - 100;
 
 async function createDocument(report: Report): Promise<PDFDocument> {
   const document = await PDFDocument.create({ updateMetadata: false });
-  document.registerFontkit(fontkit);
+  // fontkit types a missing OS/2 table as null, and pdf-lib as undefined.
+  document.registerFontkit(fontkit as Fontkit);
   document.setTitle(`${report.title}: ${report.projectName}`);
   document.setLanguage(report.language);
   document.setCreator("Sheaf");
