@@ -12,14 +12,13 @@ export interface Theme extends MD3Theme {
 }
 
 /** Maps the palette onto the colour roles that Paper's components read. */
-export function createTheme(isDark: boolean, isMotionReduced: boolean): Theme {
+export function createTheme(isDark: boolean): Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const palette = isDark ? darkPalette : lightPalette;
   return {
     ...baseTheme,
     palette,
     roundness: 12,
-    animation: { scale: isMotionReduced ? 0 : 0.8 },
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.regular, letterSpacing: 0 },
     }),
