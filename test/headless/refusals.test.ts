@@ -1,6 +1,13 @@
-import { existsSync, readFileSync, symlinkSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  symlinkSync,
+  writeFileSync,
+} from "node:fs";
 import { join } from "node:path";
 import { parseCommandLine } from "../../dev/headless/parseCommandLine";
+import { getFileStem } from "../../src/domain/audit/exportFileNames";
 import { createLibsqlConnection } from "../fakes/libsqlConnection";
 import { createWorkspace, runHeadless } from "./runHeadless";
 
@@ -89,4 +96,17 @@ test("a database that another process holds is refused", async () => {
 
   connection.close();
   expect(result).toMatchObject(createRefusal("locked"));
+});
+
+test("an export that cannot be written changes no status", () => {
+  const workspace = createWorkspace(["a.txt"]);
+  const outputDirectory = join(workspace.rootPath, "audit");
+  const stem = getFileStem("Audit", "Documents", Date.now());
+  mkdirSync(join(outputDirectory, `${stem}.pdf`), { recursive: true });
+  runHeadless("scan", workspace);
+
+  runHeadless("export", workspace, "--output-directory", outputDirectory);
+
+  const { project } = JSON.parse(runHeadless("restore", workspace).stdout);
+  expect(project.status).toBe("scanned");
 });
