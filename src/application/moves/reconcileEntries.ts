@@ -19,7 +19,7 @@ export interface UncertainEntry {
   reportedPath?: string;
 }
 
-export interface Reconciliation {
+export interface JournalReconciliation {
   outcomes: Outcome[];
   /** Entries that a crash interrupted before their first step. */
   untouchedEntries: JournalEntry[];
@@ -52,12 +52,12 @@ export async function reconcileEntries(
   projectId: string,
   index: DirectoryIndex,
   uncertainEntries: readonly UncertainEntry[],
-): Promise<Reconciliation> {
+): Promise<JournalReconciliation> {
   for (const { entry } of uncertainEntries) {
     index.invalidateListing(getParentPath(entry.sourcePath));
     index.invalidateListing(getParentPath(entry.targetPath));
   }
-  const result: Reconciliation = {
+  const result: JournalReconciliation = {
     outcomes: [],
     untouchedEntries: [],
     pendingError: null,

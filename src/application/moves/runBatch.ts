@@ -48,11 +48,11 @@ async function prepareGroup(
   const routeKeys = new Set<string>();
   let byteCount = 0;
   const endIndex = startIndex + MAX_GROUP_FILE_COUNT;
-  for (const draft of batch.entries.slice(startIndex, endIndex)) {
+  for (const plannedEntry of batch.entries.slice(startIndex, endIndex)) {
     if (byteCount >= MAX_GROUP_BYTES) break;
     try {
       throwIfCancelled(signal);
-      const entry = await batch.prepareEntry(draft);
+      const entry = await batch.prepareEntry(plannedEntry);
       const keys = getRoute(entry).map(getCollisionKey);
       if (keys.some((key) => routeKeys.has(key))) break;
       for (const key of keys) routeKeys.add(key);
@@ -60,8 +60,11 @@ async function prepareGroup(
       items.push({ entry });
     } catch (error) {
       if (isBatchInterruption(error)) throw error;
-      const failure = createFailure(draft, toMoveError(error, draft));
-      items.push({ entry: draft, failure });
+      const failure = createFailure(
+        plannedEntry,
+        toMoveError(error, plannedEntry),
+      );
+      items.push({ entry: plannedEntry, failure });
     }
   }
   return items;

@@ -33,7 +33,7 @@ export function createStagedFileDetector(
 ): (reviewDirectoryPath: string) => Promise<boolean> {
   const { directoryPaths, sizesByPath } = indexStagedFiles(stagedFiles);
 
-  async function holdsStagedFile(
+  async function containsStagedFile(
     directoryPath: string,
     pathInReview = "",
   ): Promise<boolean> {
@@ -44,10 +44,10 @@ export function createStagedFileDetector(
         if (sizes?.some((size) => size === (sizeBytes ?? size))) return true;
       } else if (directoryPaths.has(path)) {
         const childPath = joinPath(directoryPath, name);
-        if (await holdsStagedFile(childPath, path)) return true;
+        if (await containsStagedFile(childPath, path)) return true;
       }
     }
     return false;
   }
-  return holdsStagedFile;
+  return containsStagedFile;
 }

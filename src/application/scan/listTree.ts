@@ -37,7 +37,7 @@ export async function listTree(
   onFilesListed: (files: readonly ListedFile[]) => void,
 ): Promise<ScannedTree<ListedFile>> {
   const tree: ScannedTree<ListedFile> = { files: [], skippedFiles: [] };
-  const holdsStagedFile = createStagedFileDetector(
+  const containsStagedFile = createStagedFileDetector(
     listEntries,
     otherProjectsStagedFiles,
   );
@@ -78,7 +78,7 @@ export async function listTree(
     try {
       const isOtherProjectReview =
         isReviewDirectoryName(getBaseName(path)) &&
-        (await holdsStagedFile(path));
+        (await containsStagedFile(path));
       if (isOtherProjectReview) return "otherProjectReview";
       return await listEntries(path);
     } catch (error) {

@@ -1,7 +1,7 @@
 import partition from "lodash/partition";
 import sumBy from "lodash/sumBy";
 import { SheafError } from "../../domain/errors";
-import { canHoldDocuments } from "../../domain/scan/skipRules";
+import { canContainDocuments } from "../../domain/scan/skipRules";
 import { recoverProject } from "../moves/recoverProject";
 import type { Ports } from "../ports";
 import type { DirectoryHandle } from "../ports/directoryAccess";
@@ -88,7 +88,7 @@ export function scanProject(
       // Skipped documents complete the scan, so that the user sees the reasons.
       const { files, skippedFiles } = scan.tree;
       const isEmpty =
-        files.length === 0 && !skippedFiles.some(canHoldDocuments);
+        files.length === 0 && !skippedFiles.some(canContainDocuments);
       const { scannedAt } = await getProject(ports, projectId);
       if (isEmpty && scannedAt === null) {
         throw new SheafError("emptyDirectory", "the directory holds no files");

@@ -12,7 +12,7 @@ export const WITHIN_DOCUMENT_REASONS: ReadonlySet<RetentionReason> = new Set([
 
 /**
  * Maps each file that the user staged to the keep that the choice was made for.
- * A choice lapses once the file's bytes change or that keep is gone.
+ * A choice expires once the file's bytes change or that keep is gone.
  */
 export function getChosenSuperseders(
   files: readonly TrackedFile[],

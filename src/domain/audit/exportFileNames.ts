@@ -2,7 +2,7 @@ import type { Timestamp } from "../model/project";
 import { getCollisionKey } from "../paths";
 import { formatLocalDate } from "./localTime";
 
-// At up to four bytes each, this leaves room within the 255-byte name limit.
+// At up to four bytes each, the file name stays within the 255-byte name limit.
 const MAX_PROJECT_NAME_CHARACTERS = 50;
 
 // Separators, "..", what Windows forbids, what a URI reserves, and controls.

@@ -23,15 +23,15 @@ export function chooseStaged(file: FileEntry, keep: FileEntry): FileEntry {
 }
 
 /**
- * Records that the user has seen `files` with their current bytes. Lapsed
- * choices are dropped, so that the new hash does not revive them.
+ * Records that the user has seen `files` with their current bytes. Expired
+ * choices are dropped, so that the new hash does not reapply them.
  */
 export function acknowledgeFiles(files: readonly FileEntry[]): FileEntry[] {
   const superseders = getChosenSuperseders(files);
   return files.map((file) => {
-    const hasLapsed =
+    const isExpired =
       file.choice?.role === "staged" && !superseders.has(file.id);
-    return updateChoice(hasLapsed ? chooseRole(file, null) : file, {
+    return updateChoice(isExpired ? chooseRole(file, null) : file, {
       sha256: file.sha256,
     });
   });

@@ -29,7 +29,7 @@ interface EditOutcome {
 
 type FileEdit = Extract<Edit, { fileId: string }>;
 
-function requireValid(isValid: unknown, message: string): asserts isValid {
+function assertValidEdit(isValid: unknown, message: string): asserts isValid {
   if (!isValid) throw new SheafError("invalidEdit", message);
 }
 
@@ -40,7 +40,10 @@ function getKeep(
   const keep = files.find(
     (file) => file.familyId === familyId && file.role === "keep",
   );
-  requireValid(keep?.location === "original", `no family has id ${familyId}`);
+  assertValidEdit(
+    keep?.location === "original",
+    `no family has id ${familyId}`,
+  );
   return keep;
 }
 
@@ -50,7 +53,7 @@ function resolveFileEdit(
   createId: () => string,
 ): EditOutcome {
   const file = files.find(({ id }) => id === edit.fileId);
-  requireValid(
+  assertValidEdit(
     file?.location === "original",
     `file ${edit.fileId} is not in its original location`,
   );
@@ -59,18 +62,18 @@ function resolveFileEdit(
 
   if (edit.kind === "moveToFamily") {
     const targetKeep = getKeep(files, edit.targetFamilyId);
-    requireValid(targetKeep !== keep, `file ${file.id} is in ${familyId}`);
+    assertValidEdit(targetKeep !== keep, `file ${file.id} is in ${familyId}`);
     return { familyId, files: moveToFamily(files, file, edit.targetFamilyId) };
   }
   if (edit.kind === "split") {
-    requireValid(
+    assertValidEdit(
       files.some((other) => other !== file && other.location === "original"),
       `file ${file.id} is the only member of ${familyId}`,
     );
     return { familyId, files: moveToFamily(files, file, createId()) };
   }
 
-  requireValid(file !== keep, `file ${file.id} is the keep of ${familyId}`);
+  assertValidEdit(file !== keep, `file ${file.id} is the keep of ${familyId}`);
   switch (edit.kind) {
     case "setKeep":
       return {
@@ -82,7 +85,7 @@ function resolveFileEdit(
     case "alsoKeep":
       return { familyId, files: alsoKeep(files, file), chosenFile: file };
     case "stage":
-      requireValid(file.role !== "staged", `file ${file.id} is staged`);
+      assertValidEdit(file.role !== "staged", `file ${file.id} is staged`);
       return {
         familyId,
         files: stageFile(files, file, keep),
@@ -99,7 +102,7 @@ export function resolveEdit(
 ): EditOutcome {
   if (edit.kind === "reset") {
     const { familyId } = edit;
-    requireValid(
+    assertValidEdit(
       scope.files.some((file) => file.familyId === familyId),
       `no family has id ${familyId}`,
     );
@@ -112,7 +115,7 @@ export function resolveEdit(
   const files = acknowledgeFiles(scope.files);
   if ("fileId" in edit) return resolveFileEdit(edit, files, createId);
   if (edit.kind === "keepDirectory") {
-    requireValid(files.length > 0, `no file is in "${edit.directoryPath}"`);
+    assertValidEdit(files.length > 0, `no file is in "${edit.directoryPath}"`);
     return { familyId: null, files: keepDirectory(files, edit.directoryPath) };
   }
   const { familyId } = edit;

@@ -9,7 +9,7 @@ import {
   reattachToFamily,
 } from "./unavailableFiles";
 
-interface ReconciliationInput {
+interface FileReconciliationInput {
   projectId: string;
   tree: ScannedTree<HashedFile>;
   knownFiles: readonly FileEntry[];
@@ -20,7 +20,7 @@ interface ReconciliationInput {
   createId: () => string;
 }
 
-export interface Reconciliation {
+export interface FileReconciliation {
   /** The input of the next analysis. */
   trackedFiles: (TrackedFile | FileEntry)[];
   /** Entries that stay recorded, but belong to no family. */
@@ -61,9 +61,11 @@ function updateKnownFile(knownFile: FileEntry, file: HashedFile): FileEntry {
 }
 
 /** Matches the files that a scan read to the project's entries. */
-export function reconcileFiles(input: ReconciliationInput): Reconciliation {
+export function reconcileFiles(
+  input: FileReconciliationInput,
+): FileReconciliation {
   const { projectId, tree, knownFiles, historyFileIds, vacatedFileIds } = input;
-  const result: Reconciliation = {
+  const result: FileReconciliation = {
     trackedFiles: [],
     detachedFiles: [],
     removedFileIds: [],

@@ -28,6 +28,6 @@ export function getSkipReason(
 }
 
 /** False for what the system or an editor leaves behind. */
-export function canHoldDocuments({ reason }: SkippedFile): boolean {
+export function canContainDocuments({ reason }: SkippedFile): boolean {
   return !NON_DOCUMENT_REASONS.has(reason);
 }

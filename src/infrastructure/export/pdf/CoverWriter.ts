@@ -48,7 +48,7 @@ export class CoverWriter {
   private drawParagraph(text: string, style: TextStyle): void {
     const { flow } = this;
     for (const line of this.typesetter.wrapText(text, style, CONTENT_WIDTH)) {
-      flow.ensureRoom(style.lineHeight);
+      flow.ensureVerticalSpace(style.lineHeight);
       flow.canvas.drawText([line], MARGIN, flow.y);
       flow.y += style.lineHeight;
     }
@@ -56,7 +56,7 @@ export class CoverWriter {
 
   private drawSubheading(text: string): void {
     this.flow.y += SECTION_GAP;
-    this.flow.ensureRoom(4 * TEXT_STYLES.subheading.lineHeight);
+    this.flow.ensureVerticalSpace(4 * TEXT_STYLES.subheading.lineHeight);
     this.drawParagraph(text, TEXT_STYLES.subheading);
     this.flow.y += 6;
   }
@@ -80,7 +80,7 @@ export class CoverWriter {
       getTextHeight(labelLines),
       getTextHeight(valueLines),
     );
-    flow.ensureRoom(height);
+    flow.ensureVerticalSpace(height);
     flow.canvas.drawText(labelLines, MARGIN, flow.y);
     flow.canvas.drawText(valueLines, MARGIN + LABEL_WIDTH, flow.y);
     flow.y += height + gap;
@@ -97,7 +97,7 @@ export class CoverWriter {
     ]);
     const height = Math.max(...boxes.map(getTextHeight)) + 2 * BOX_PADDING - 4;
     flow.y += SECTION_GAP;
-    flow.ensureRoom(height);
+    flow.ensureVerticalSpace(height);
     boxes.forEach((lines, index) => {
       const x = MARGIN + index * (boxWidth + FIGURE_GAP);
       flow.canvas.fillRectangle(x, flow.y, boxWidth, height, COLORS.surface);
@@ -115,7 +115,7 @@ export class CoverWriter {
     ];
     const height = getTextHeight(lines) + 2 * BOX_PADDING;
     flow.y += FIGURE_GAP;
-    flow.ensureRoom(height);
+    flow.ensureVerticalSpace(height);
     const { canvas, y } = flow;
     canvas.fillRectangle(
       MARGIN,
@@ -130,7 +130,7 @@ export class CoverWriter {
 
   private drawContentsEntry(title: string): ContentsEntry {
     const { flow } = this;
-    flow.ensureRoom(TEXT_STYLES.body.lineHeight + 8);
+    flow.ensureVerticalSpace(TEXT_STYLES.body.lineHeight + 8);
     flow.canvas.drawRule(flow.y);
     flow.y += 4;
     const entry = { pageNumber: flow.getPageNumber(), y: flow.y };

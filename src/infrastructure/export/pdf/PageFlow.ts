@@ -20,7 +20,7 @@ export class PageFlow {
     return this.contentRefs.length + 1;
   }
 
-  hasRoom(height: number): boolean {
+  hasVerticalSpace(height: number): boolean {
     return this.y + height <= CONTENT_BOTTOM;
   }
 
@@ -36,8 +36,8 @@ export class PageFlow {
   }
 
   /** Breaks the page unless `height` fits. */
-  ensureRoom(height: number): void {
-    if (!this.hasRoom(height)) this.breakPage();
+  ensureVerticalSpace(height: number): void {
+    if (!this.hasVerticalSpace(height)) this.breakPage();
   }
 
   /**

@@ -66,7 +66,7 @@ export class TableWriter {
   drawHeading(): number {
     const { flow, typesetter, table } = this;
     if (flow.y > MARGIN) flow.y += TABLE_GAP;
-    flow.ensureRoom(MIN_TABLE_HEIGHT);
+    flow.ensureVerticalSpace(MIN_TABLE_HEIGHT);
     const lines = [
       ...typesetter.wrapText(table.title, TEXT_STYLES.heading, CONTENT_WIDTH),
       ...typesetter.wrapText(
@@ -91,7 +91,7 @@ export class TableWriter {
     const cells = row.cells.map((cell, index) => this.wrapCell(cell, index));
     for (const slice of sliceRow(cells)) {
       const height = getRowHeight(slice);
-      this.makeRoom(height);
+      this.prepareRow(height);
       this.drawCells(slice, height);
     }
     this.flow.canvas.drawRule(this.flow.y);
@@ -121,11 +121,11 @@ export class TableWriter {
   }
 
   /** Draws whatever must precede a row of `rowHeight`. */
-  private makeRoom(rowHeight: number): void {
+  private prepareRow(rowHeight: number): void {
     const { flow, group } = this;
     let groupCells = group && !this.isGroupDrawn ? this.wrapGroup(group) : null;
     const groupHeight = groupCells ? getRowHeight(groupCells) : 0;
-    if (!flow.hasRoom(groupHeight + rowHeight)) {
+    if (!flow.hasVerticalSpace(groupHeight + rowHeight)) {
       flow.breakPage();
       flow.canvas.drawText(
         this.runningTitle,
