@@ -292,7 +292,7 @@ test("files without a size or date move and come back", async () => {
   expect(records).toMatchObject([{ state: "restored" }]);
 });
 
-describe("a name with no room for the suffix", () => {
+describe("a name that is too long for the suffix", () => {
   test("is shortened in Review, and restored in full", async () => {
     const stem = "契".repeat(82);
     const files = [`${stem}_v1.txt`, `${stem}_v2.txt`, `Review/${stem}_v1.txt`];

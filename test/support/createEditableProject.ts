@@ -11,9 +11,11 @@ type FamilyEditKind = "keepOnlyOne" | "keepAll" | "confirm" | "reset";
 
 /** A scanned project whose files and families are addressed by path. */
 export async function createEditableProject(
-  fileSpecs: Parameters<typeof createScannedProject>[0],
+  ...parameters: Parameters<typeof createScannedProject>
 ) {
-  const { ports, projectId, directory } = await createScannedProject(fileSpecs);
+  const { ports, projectId, directory } = await createScannedProject(
+    ...parameters,
+  );
   const listFiles = () => ports.database.files.listByProject(projectId);
   const listFamilies = () => ports.database.families.listByProject(projectId);
   const submitEdit = (edit: Edit) => applyEdit(ports, projectId, edit);

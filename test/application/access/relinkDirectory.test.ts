@@ -37,7 +37,7 @@ test("follows a directory that has moved", async () => {
   expect(moved.listFilePaths()).toContain("Review/a_v1.txt");
 });
 
-test("refuses the same names with other bytes, and gives up the grant", async () => {
+test("refuses the same names with other bytes", async () => {
   const project = await createMoveProject(FILES);
   const other = project.ports.directoryAccess.addDirectory(
     "Other",
@@ -45,6 +45,14 @@ test("refuses the same names with other bytes, and gives up the grant", async ()
   );
 
   await expect(pickAgain(project, other)).rejects.toMatchObject(REFUSAL);
+});
+
+test("releases the grant of a refused directory", async () => {
+  const project = await createMoveProject(FILES);
+  const other = project.ports.directoryAccess.addDirectory("Other", []);
+
+  await expect(pickAgain(project, other)).rejects.toThrow();
+
   expect(other.hasAccess).toBe(false);
 });
 

@@ -51,7 +51,7 @@ test("does not stage a file whose bytes change after a choice", async () => {
   expect((await project.getFile("lease_v3.docx")).role).toBe("also-keep");
 });
 
-test("does not revive a lapsed choice at the next edit", async () => {
+test("does not reapply an expired choice at the next edit", async () => {
   const project = await createEditableProject(VERSIONS);
   await project.editFile("setKeep", "lease_v1.docx");
   project.directory.writeFile("lease_v3.docx", "edited later");

@@ -181,12 +181,19 @@ test("a move ends the undo stack", async () => {
   expect(await corrections.findLatestUndoable(project.projectId)).toBeNull();
 });
 
-test("a batch closes the directory and lets the screen sleep", async () => {
-  const { ports, directory, moveFiles } = await createMoveProject(VERSIONS);
+test("a batch closes the directory", async () => {
+  const { directory, moveFiles } = await createMoveProject(VERSIONS);
 
   await moveFiles();
 
   expect(directory.openHandleCount).toBe(0);
+});
+
+test("a batch deactivates keep-awake when it ends", async () => {
+  const { ports, moveFiles } = await createMoveProject(VERSIONS);
+
+  await moveFiles();
+
   expect(ports.activeKeepAwakeTags.size).toBe(0);
 });
 

@@ -1,7 +1,7 @@
-import { applyPlan } from "../../../src/application/moves/applyPlan";
 import { buildPlan } from "../../../src/application/plan/buildPlan";
 import { scanProject } from "../../../src/application/scan/scanProject";
 import type { FileEntry } from "../../../src/domain/model/file";
+import { applyDefaultPlan } from "../../support/createProjectAudit";
 import {
   createScannedProject,
   type TestProject,
@@ -50,7 +50,6 @@ export async function listPlannedPaths({ ports, projectId }: TestProject) {
 /** By default, `OLD_VERSION` is in Review and `NEW_VERSION` is kept. */
 export async function createStagedProject(paths = VERSIONS) {
   const project = await createScannedProject(paths);
-  const { ports, projectId } = project;
-  await applyPlan(ports, await buildPlan(ports, projectId));
+  await applyDefaultPlan(project);
   return project;
 }

@@ -1,17 +1,14 @@
-import { applyEdit } from "../../../src/application/edits/applyEdit";
 import { applyPlan } from "../../../src/application/moves/applyPlan";
 import type { BatchProgress } from "../../../src/application/moves/batch";
 import { restoreFiles } from "../../../src/application/moves/restoreFiles";
 import { buildPlan } from "../../../src/application/plan/buildPlan";
-import { scanProject } from "../../../src/application/scan/scanProject";
 import type { TaskOptions } from "../../../src/application/support/task";
-import { createDatabase } from "../../../src/infrastructure/database/createDatabase";
 import type {
   FakeDirectoryOptions,
   FakeFileSpec,
 } from "../../fakes/directory/fakeDirectoryAccess";
 import { createLibsqlConnection } from "../../fakes/libsqlConnection";
-import { createScannedProject } from "../../support/createScannedProject";
+import { createEditableProject } from "../../support/createEditableProject";
 import { createTestPorts, type TestPorts } from "../../support/createTestPorts";
 import { runUntilKilled } from "./killableProcess";
 
@@ -24,35 +21,21 @@ export async function createMoveProject(
   options: FakeDirectoryOptions = {},
 ) {
   const connection = createLibsqlConnection();
-  const database = createDatabase(connection);
-  await database.runMigrations();
-  const ports = { ...(await createTestPorts()), database };
-  const { projectId, directory } = await createScannedProject(files, {
+  const ports = await createTestPorts(connection);
+  const project = await createEditableProject(files, {
     ports,
     onCollision: "overwrite",
     ...options,
   });
-  const listFiles = () => database.files.listByProject(projectId);
-
-  async function getFile(path: string) {
-    const file = (await listFiles()).find((file) => file.relativePath === path);
-    if (!file) throw new RangeError(`no file has path ${path}`);
-    return file;
-  }
+  const { projectId, getFile } = project;
+  const { database } = ports;
 
   return {
-    ports,
-    projectId,
-    directory,
-    listFiles,
-    getFile,
+    ...project,
     listRecords: () => database.moveRecords.listByProject(projectId),
     getStatus: async () =>
       (await database.projects.findById(projectId))?.status,
-    scanAgain: () => scanProject(ports, projectId),
     buildPlan: () => buildPlan(ports, projectId),
-    editFile: async (kind: "setKeep" | "alsoKeep" | "stage", path: string) =>
-      applyEdit(ports, projectId, { kind, fileId: (await getFile(path)).id }),
     moveFiles: async (options?: TaskOptions<BatchProgress>) =>
       applyPlan(ports, await buildPlan(ports, projectId), options),
     restoreAll: (options?: TaskOptions<BatchProgress>) =>
