@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useDelayedFlag } from "../hooks/useDelayedFlag";
+import { DOUBLE_TAP_TIMEOUT_MS } from "../theme/tokens";
 import { Button } from "./Button";
-
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 interface Props {
   isCancelling: boolean;

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDoubleTapGuard } from "../hooks/useDoubleTapGuard";
 import { useIsCompactLandscape } from "../hooks/useIsCompactLandscape";
 import { createThemedStyles } from "../theme/createThemedStyles";
 import { MAX_CONTENT_WIDTH, spacing } from "../theme/tokens";
@@ -27,6 +28,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsCompactLandscape();
+  const shouldCaptureTouch = useDoubleTapGuard();
   const hasFooter = Boolean(footer);
   const columnStyle = !isLandscape && styles.column;
   const footerStyle = isLandscape
@@ -38,7 +40,10 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      onStartShouldSetResponderCapture={shouldCaptureTouch}
+    >
       {hasBackdrop && <Backdrop />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.fill, outerInsets]}>

@@ -11,6 +11,8 @@ export const MAX_CONTENT_WIDTH = 720;
 
 export const TRANSITION_MS = 180;
 
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
+
 export const fontFamilies = {
   regular: "Inter_400Regular",
   semibold: "Inter_600SemiBold",

@@ -49,6 +49,16 @@ test("explains why a series is kept whole", async () => {
   ).toBeOnTheScreen();
 });
 
+test("closes an edit's snackbar when the screen changes", async () => {
+  await openLeaseFamily();
+  await pressButton("Also keep: lease draft.docx");
+  await screen.findByText("This file stays too");
+
+  await pressButton("Back");
+
+  expect(screen.queryByText("This file stays too")).not.toBeOnTheScreen();
+});
+
 test("keeps the list's order after an edit reorders the list", async () => {
   await openLeaseFamily();
   await pressButton("Previous family");

@@ -19,7 +19,7 @@ export const exportScreens: Translation<typeof english> = {
     json: "Alle Daten, für andere Programme",
   },
   hints: {
-    privacy: "Enthält Namen, Größen und Verlauf, nie Dateiinhalte.",
+    privacy: "Namen, Größen und Verlauf, keine Inhalte.",
     noFormat: "Wähle mindestens ein Format.",
     noProject: "Wähle mindestens ein Projekt.",
   },

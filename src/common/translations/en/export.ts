@@ -16,7 +16,7 @@ export const exportScreens = {
     json: "The full record, for other tools",
   },
   hints: {
-    privacy: "Lists names, sizes and moves, never file contents.",
+    privacy: "Names, sizes and moves. No file contents.",
     noFormat: "Choose at least one format.",
     noProject: "Choose at least one project.",
   },

@@ -15,11 +15,11 @@ export const exportScreens: Translation<typeof english> = {
   formats: {
     title: "Formatos",
     pdf: "Un informe para leer o imprimir",
-    csv: "Una fila por archivo, para hojas de cálculo",
+    csv: "Una tabla para hojas de cálculo",
     json: "El registro completo, para otras apps",
   },
   hints: {
-    privacy: "Incluye nombres, tamaños y movimientos, nunca el contenido.",
+    privacy: "Nombres, tamaños y movimientos, sin contenido.",
     noFormat: "Elige al menos un formato.",
     noProject: "Elige al menos un proyecto.",
   },

@@ -16,10 +16,10 @@ export const exportScreens: Translation<typeof english> = {
     title: "Formats",
     pdf: "Un rapport à lire ou à imprimer",
     csv: "Une ligne par fichier, pour les tableurs",
-    json: "Toutes les données, pour d’autres outils",
+    json: "Le détail, pour d’autres outils",
   },
   hints: {
-    privacy: "Liste les noms, tailles et déplacements, jamais le contenu.",
+    privacy: "Noms, tailles et déplacements, jamais le contenu.",
     noFormat: "Choisissez au moins un format.",
     noProject: "Choisissez au moins un projet.",
   },

@@ -27,7 +27,7 @@ export const history: Translation<typeof english> = {
     leftReview_other: "{{count, number}} sortis de Review",
   },
   status: {
-    inReview: "Dans Review · depuis {{directory}}",
+    inReview: "Dans Review · de {{directory}}",
     restored: "Restauré dans {{directory}}",
     notMoved: "Non déplacé\u00a0: {{reason}}",
     pathUnavailable: "Restauration impossible – chemin indisponible",

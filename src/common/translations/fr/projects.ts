@@ -12,7 +12,7 @@ export const projects: Translation<typeof english> = {
   inReview: "dans Review",
   actionsFor: "Actions pour {{name}}",
   empty: {
-    title: "Aucun projet pour l’instant",
+    title: "Pas encore de projet",
     message:
       "Choisissez un dossier plein de brouillons, de versions finales et de copies signées. Sheaf suggère lesquels garder.",
     neverDeletes: "Ne supprime jamais",

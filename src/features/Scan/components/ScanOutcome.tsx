@@ -10,7 +10,7 @@ import { useAnnouncement } from "../../../common/hooks/useAnnouncement";
 import type { ErrorCode } from "../../../domain/errors";
 
 const OUTCOME_TILES = {
-  cancelled: { icon: "pause-circle-outline", tone: "accent" },
+  cancelled: { icon: "pause", tone: "info" },
   tooManyFiles: { icon: "folder-multiple-outline", tone: "warning" },
   emptyDirectory: { icon: "folder-open-outline", tone: "accent" },
   accessLost: { icon: "folder-key-outline", tone: "warning" },

@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "../../../app/routes";
@@ -5,12 +6,19 @@ import { AppBar } from "../../../common/components/AppBar";
 import { Button } from "../../../common/components/Button";
 import { CancelTaskButton } from "../../../common/components/CancelTaskButton";
 import { Screen } from "../../../common/components/Screen";
+import type { ErrorCode } from "../../../domain/errors";
 import { CreationErrorBanner } from "../../Projects/components/CreationErrorBanner";
 import { useProjectCreation } from "../../Projects/hooks/useProjectCreation";
 import { useProject } from "../../Projects/hooks/useProjects";
 import { ScanOutcome } from "../components/ScanOutcome";
 import { ScanProgressView } from "../components/ScanProgressView";
 import { useScan } from "../hooks/useScan";
+
+function getRestartLabel(t: TFunction, errorCode: ErrorCode): string {
+  if (errorCode === "cancelled") return t("scan.resume");
+  if (errorCode === "accessLost") return t("projects.recovery.waiting.action");
+  return t("common.scanAgain");
+}
 
 export function ScanScreen({
   route,
@@ -42,6 +50,8 @@ export function ScanScreen({
     isDraft && (errorCode === "tooManyFiles" || errorCode === "emptyDirectory");
   return (
     <Screen
+      // A new Screen ignores the second half of a double tap on Cancel.
+      key="outcome"
       hasBackdrop
       header={<AppBar title={project?.name} />}
       footer={
@@ -55,11 +65,7 @@ export function ScanScreen({
           )}
           <Button
             variant={needsOtherDirectory ? "text" : "primary"}
-            label={
-              errorCode === "cancelled"
-                ? t("scan.resume")
-                : t("common.scanAgain")
-            }
+            label={getRestartLabel(t, errorCode)}
             onPress={restartScan}
           />
           {project && !isDraft && (
