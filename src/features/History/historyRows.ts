@@ -2,7 +2,7 @@ import type {
   HistoryBatch,
   HistoryItem,
 } from "../../domain/history/historyBatch";
-import { normalizeText } from "../../domain/names/normalizeText";
+import { foldText, normalizeText } from "../../domain/names/normalizeText";
 
 export type ItemStatus =
   | "inReview"
@@ -59,13 +59,13 @@ export function countRestorable({ counts }: BatchSummary): number {
   return counts.inReview + counts.blocked;
 }
 
-// Each path is normalized at the first keystroke, not at every one.
+// Each path is folded at the first keystroke, not at every one.
 const searchTexts = new WeakMap<HistoryItem, string>();
 
 function getSearchText(item: HistoryItem): string {
   let searchText = searchTexts.get(item);
   if (searchText === undefined) {
-    searchText = normalizeText(item.record.fromPath);
+    searchText = foldText(item.record.fromPath);
     searchTexts.set(item, searchText);
   }
   return searchText;
