@@ -1,6 +1,8 @@
 import { createWordSet, isUnspacedScript } from "./lexicon";
 import type { Segment } from "./segment";
 import {
+  COLLECTED_KINDS,
+  COMPANION_KINDS,
   PLACEHOLDER_WORDS,
   PROFILE_KINDS,
   REVISED_KINDS,
@@ -12,7 +14,9 @@ import {
 export type DocumentKind = "series" | "profile" | "revised" | "unknown";
 
 const PROFILE_WORDS = createWordSet(PROFILE_KINDS);
-const REVISED_WORDS = createWordSet(`${PROFILE_KINDS}, ${REVISED_KINDS}`);
+const REVISED_WORDS = createWordSet(REVISED_KINDS);
+const COLLECTED_WORDS = createWordSet(COLLECTED_KINDS);
+const COMPANION_WORDS = createWordSet(COMPANION_KINDS);
 const SERIES_WORDS = new Set(
   [...createWordSet(SERIES_KINDS)].flatMap((word) => [word, `${word}s`]),
 );
@@ -24,8 +28,24 @@ const REVISED_FRAGMENT_PATTERN = new RegExp(
   [...REVISED_WORDS].filter(isUnspacedScript).join("|"),
 );
 
+export function isRevisedKindWord(word: string): boolean {
+  return REVISED_WORDS.has(word);
+}
+
 export function isRevisedKind(segment: Segment | undefined): boolean {
   return segment !== undefined && REVISED_WORDS.has(segment.text);
+}
+
+export function isProfileKind(word: string): boolean {
+  return PROFILE_WORDS.has(word);
+}
+
+export function isCollectedKind(word: string): boolean {
+  return COLLECTED_WORDS.has(word);
+}
+
+export function isCompanionKind(word: string): boolean {
+  return COMPANION_WORDS.has(word);
 }
 
 export function isKindWord(word: string): boolean {
@@ -39,16 +59,20 @@ export function hasSeriesWord(words: string[]): boolean {
   );
 }
 
+/** True for a name that an app or a device chose, such as "Untitled". */
+export function isDefaultName(words: string[]): boolean {
+  return words.length > 0 && words.every((word) => PLACEHOLDERS.has(word));
+}
+
 /**
  * A series word always wins, and default names such as "Untitled" are a series.
  */
 export function getDocumentKind(words: string[]): DocumentKind {
   if (words.length === 0) return "unknown";
-  if (hasSeriesWord(words) || words.every((word) => PLACEHOLDERS.has(word)))
-    return "series";
-  if (words.some((word) => PROFILE_WORDS.has(word))) return "profile";
+  if (hasSeriesWord(words) || isDefaultName(words)) return "series";
+  if (words.some(isProfileKind)) return "profile";
   const isRevised =
-    words.some((word) => REVISED_WORDS.has(word)) ||
+    words.some(isRevisedKindWord) ||
     REVISED_FRAGMENT_PATTERN.test(words.join(" "));
   return isRevised ? "revised" : "unknown";
 }

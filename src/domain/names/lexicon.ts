@@ -1,11 +1,12 @@
 // Lookup tables that are built once from the lists in vocabulary/.
 import groupBy from "lodash/groupBy";
 import { foldText, normalizeText } from "./normalizeText";
-import { PROFILE_KINDS, REVISED_KINDS } from "./vocabulary/documentKinds";
+import { REVISED_KINDS } from "./vocabulary/documentKinds";
 import {
   COPY_PREFIXES,
   MARKER_WORDS,
   NEGATIONS,
+  ORDINAL_VERSIONS,
   REVISION_WORDS,
   VERSION_WORDS,
   type Marker,
@@ -13,6 +14,7 @@ import {
 
 type PhraseMeaning =
   | { kind: "marker"; marker: Marker }
+  | { kind: "ordinalVersion"; ordinal: number }
   | { kind: "copyPrefix" | "negation" | "versionWord" | "revisionWord" };
 
 export type Phrase = PhraseMeaning & { words: string[] };
@@ -54,6 +56,9 @@ export const PHRASES_BY_FIRST_WORD: ReadonlyMap<string, Phrase[]> =
     ...Object.entries(MARKER_WORDS).flatMap(([marker, list]) =>
       createPhrases(list, { kind: "marker", marker: marker as Marker }),
     ),
+    ...ORDINAL_VERSIONS.flatMap((list, index) =>
+      createPhrases(list, { kind: "ordinalVersion", ordinal: index + 1 }),
+    ),
     ...createPhrases(COPY_PREFIXES, { kind: "copyPrefix" }),
     ...createPhrases(NEGATIONS, { kind: "negation" }),
     ...createPhrases(VERSION_WORDS, { kind: "versionWord" }),
@@ -65,7 +70,12 @@ export const PHRASES_BY_FIRST_WORD: ReadonlyMap<string, Phrase[]> =
  * character alone ends too many other words.
  */
 export const UNSPACED_SUFFIXES: ReadonlySet<string> = new Set(
-  [...Object.values(MARKER_WORDS), VERSION_WORDS, PROFILE_KINDS, REVISED_KINDS]
+  [
+    ...Object.values(MARKER_WORDS),
+    ...ORDINAL_VERSIONS,
+    VERSION_WORDS,
+    REVISED_KINDS,
+  ]
     .flatMap(splitList)
     .filter((word) => word.length > 1 && isUnspacedScript(word)),
 );

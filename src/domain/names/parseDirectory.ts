@@ -4,6 +4,7 @@ import { createWordSet } from "./lexicon";
 import { memoizeRecent } from "./memoizeRecent";
 import { getNameSignals, mergeSignals, type NameSignals } from "./nameSignals";
 import { foldText, normalizeText } from "./normalizeText";
+import { isMonthName } from "./readDate";
 import { readSegments } from "./readSegments";
 import type { Segment } from "./segment";
 import { cleanName } from "./splitName";
@@ -18,7 +19,7 @@ import {
 export interface ParsedDirectory extends NameSignals {
   /** The folded path without its marker directories. */
   key: string;
-  /** True when the name of the last directory in `key` has a series word. */
+  /** True for "Invoices", and for a numbered or dated directory below it. */
   isSeries: boolean;
 }
 
@@ -48,6 +49,8 @@ function isMarkerSegment(
       return !NON_DIRECTORY_MARKERS.has(segment.marker);
     case "version":
       return true;
+    case "number":
+      return FILLER_WORDS.has(segment.text);
     case "trailingNumber": {
       const previous = segments[index - 1];
       return previous?.kind === "marker" && previous.marker === "draft";
@@ -87,9 +90,14 @@ export const parseDirectory = memoizeRecent((path: string): ParsedDirectory => {
   const segments = readSegments(name);
   const signals = getDirectorySignals(name, segments);
   if (signals) return { ...parent, ...mergeSignals(parent, signals) };
+  const isPeriod = segments.every(
+    ({ kind, text }) => kind !== "word" || isMonthName(text),
+  );
   return {
     ...parent,
     key: joinPath(parent.key, foldText(name)),
-    isSeries: hasSeriesWord(segments.map(({ text }) => text)),
+    isSeries: isPeriod
+      ? parent.isSeries
+      : hasSeriesWord(segments.map(({ text }) => text)),
   };
 });

@@ -106,6 +106,12 @@ export function readPhrase(tokens: Token[], index: number): Segment | null {
   switch (phrase.kind) {
     case "marker":
       return readMarker(tokens, index, nextIndex, phrase.marker);
+    case "ordinalVersion":
+      return {
+        ...joinTokens(tokens, index, nextIndex),
+        kind: "version",
+        version: { parts: [phrase.ordinal], label: `v${phrase.ordinal}` },
+      };
     case "copyPrefix":
       return createMarker(tokens, index, nextIndex, "copy", true);
     case "negation":

@@ -1,3 +1,4 @@
+import { isRevisedKindWord } from "./documentKind";
 import { UNSPACED_SUFFIXES, isUnspacedScript } from "./lexicon";
 import { foldText, isAscii } from "./normalizeText";
 import type { Token } from "./segment";
@@ -10,8 +11,8 @@ const ASCII_TOKEN_PATTERN =
 const TOKEN_PATTERN =
   /(\d+|\p{Lu}?\p{Ll}[\p{Ll}\p{M}]*[+#]*|\p{Lu}[\p{Lu}\p{M}]*(?=v\d|\P{Ll}|$)[+#]*|(?<=\d)[年月日]|[\p{Lo}\p{Lm}\p{Lt}\p{M}]+|[+%\p{N}\p{Sc}\p{So}])/u;
 
-// Few words end in "v" after these consonants, unlike "interv" or "Ivanov".
-const JOINED_VERSION_PATTERN = /^[a-z]{3,}[^aeioulr]v$/i;
+// Few words end in "v" after these letters, unlike "interv" or "Ivanov".
+const JOINED_VERSION_PATTERN = /^[a-z]{3,}(?:[^aeioulr]|al)v$/i;
 const MAX_SUFFIX_LENGTH = 6;
 
 function splitUnspacedWord(word: string): string[] {
@@ -40,9 +41,11 @@ function createToken(
 /** Splits the "v" off the word before the number in "reportv2". */
 function splitJoinedVersion(tokens: Token[]): void {
   const word = tokens[tokens.length - 1];
-  if (!word?.text.endsWith("v") || !JOINED_VERSION_PATTERN.test(word.text))
+  if (!word?.text.endsWith("v")) return;
+  const title = word.text.slice(0, -1);
+  if (!JOINED_VERSION_PATTERN.test(word.text) && !isRevisedKindWord(title))
     return;
-  word.text = word.text.slice(0, -1);
+  word.text = title;
   word.end -= 1;
   tokens.push(createToken("v", word.end, word.end + 1, ""));
 }

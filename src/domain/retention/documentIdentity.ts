@@ -1,7 +1,16 @@
 import type { RetentionReason } from "../model/file";
+import { isDefaultName, isProfileKind } from "../names/documentKind";
+import type { FileFormat } from "../names/fileFormat";
 import type { ParsedFile } from "../names/parseFile";
-import type { NameDate } from "../names/segment";
-import { isRevisionDate, isRevisionNumber } from "./revisionEvidence";
+import type { NameDate, Segment } from "../names/segment";
+import type { Marker } from "../names/vocabulary/markers";
+import { getParentPath } from "../paths";
+import {
+  getFileKind,
+  getWords,
+  isRevisionDate,
+  isRevisionNumber,
+} from "./revisionEvidence";
 
 /** Files are versions of one document when all of these are equal. */
 export interface DocumentIdentity {
@@ -20,7 +29,11 @@ export interface IdentifiedFile {
   identity: DocumentIdentity;
   /** The date that tells revisions apart, if the name has one. */
   revisionDate: NameDate | null;
+  /** The first number that tells revisions apart, if the name has one. */
+  revisionNumber: Segment | null;
 }
+
+const PHOTO_SUBJECT_MARKERS: Marker[] = ["old", "updated", "revised", "clean"];
 
 /** An ambiguous date equals only its own spelling. */
 export function formatDate({ value, readings }: NameDate): string {
@@ -31,13 +44,45 @@ export function formatDate({ value, readings }: NameDate): string {
 }
 
 /**
+ * Clean data does not replace the raw data, and "Roof old.jpg" shows another
+ * roof than "Roof new.jpg".
+ */
+function isSubjectMarker(marker: Marker, format: FileFormat): boolean {
+  if (format.isCapture) return PHOTO_SUBJECT_MARKERS.includes(marker);
+  return marker === "clean" && format.family === "spreadsheet";
+}
+
+/**
+ * Cameras, scanners and banks give many documents one name, such as
+ * "IMG_0001.jpg" or "statement.pdf".
+ */
+function hasReusedName(member: ParsedFile): boolean {
+  const { segments, signals, name } = member;
+  if (signals.version || signals.markers.length > 0) return false;
+  if (isDefaultName(getWords(member))) return true;
+  return (
+    name.format.key === "pdf" &&
+    segments.every(({ kind }) => kind === "word") &&
+    getFileKind(member) === "series"
+  );
+}
+
+/** An archive directory is no difference, unless the name is a reused one. */
+function getIdentityDirectory(member: ParsedFile): string {
+  const { directory, file } = member;
+  return directory.markers.includes("old") && hasReusedName(member)
+    ? getParentPath(file.relativePath)
+    : directory.key;
+}
+
+/**
  * Reads the identity from the path alone, so equal content cannot join two
  * documents.
  */
 export function identifyFile(member: ParsedFile): IdentifiedFile {
-  const { directory, name, segments } = member;
+  const { name, segments } = member;
   const identity: DocumentIdentity = {
-    directory: directory.key,
+    directory: getIdentityDirectory(member),
     numbers: "",
     dates: "",
     format: name.format.key,
@@ -47,10 +92,14 @@ export function identifyFile(member: ParsedFile): IdentifiedFile {
     reviewer: name.conflictSuffix,
   };
   let revisionDate: NameDate | null = null;
+  let revisionNumber: Segment | null = null;
   for (const segment of segments) {
     switch (segment.kind) {
       case "word":
-        identity.words += segment.text;
+        // "CV Ana" and "Ana CV" are one title.
+        if (isProfileKind(segment.text))
+          identity.words = segment.text + identity.words;
+        else identity.words += segment.text;
         break;
       case "qualifier":
         if (segment === segments[0]) identity.prefix = segment.text;
@@ -60,12 +109,12 @@ export function identifyFile(member: ParsedFile): IdentifiedFile {
         identity.numbers += `${segment.text}@${identity.words.length};`;
         break;
       case "trailingNumber":
-        if (!isRevisionNumber(member, segment))
-          identity.numbers += `${segment.text}@${identity.words.length};`;
+        if (isRevisionNumber(member, segment)) revisionNumber ??= segment;
+        else identity.numbers += `${segment.text}@${identity.words.length};`;
         break;
       case "counter":
-        if (!isRevisionNumber(member, segment))
-          identity.numbers += `(${segment.text});`;
+        if (isRevisionNumber(member, segment)) revisionNumber ??= segment;
+        else identity.numbers += `(${segment.text});`;
         break;
       case "date":
         if (isRevisionDate(member, segment)) revisionDate = segment.date;
@@ -77,8 +126,7 @@ export function identifyFile(member: ParsedFile): IdentifiedFile {
           identity.numbers += `${segment.text};`;
         break;
       case "marker":
-        // A clean spreadsheet is derived from raw data, which it does not replace.
-        if (segment.marker === "clean" && name.format.family === "spreadsheet")
+        if (isSubjectMarker(segment.marker, name.format))
           identity.words += segment.text;
         break;
       case "reviewer":
@@ -86,7 +134,7 @@ export function identifyFile(member: ParsedFile): IdentifiedFile {
         break;
     }
   }
-  return { member, identity, revisionDate };
+  return { member, identity, revisionDate, revisionNumber };
 }
 
 /** No field but `directory` can hold a "/". */

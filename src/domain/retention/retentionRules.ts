@@ -1,6 +1,7 @@
 // Each rule takes the other files of one document, best first, and returns those
 // that its best file does not safely supersede.
 
+import sumBy from "lodash/sumBy";
 import type { RetentionReason } from "../model/file";
 import type { ParsedFile } from "../names/parseFile";
 import { compareVersions } from "../names/segment";
@@ -23,6 +24,7 @@ const UNCLEAN_MARKERS: Marker[] = [
   "old",
   "copy",
 ];
+const REVISED_MARKERS: Marker[] = ["revised", "updated", "clean"];
 const EARLIER_MARKERS: Marker[] = ["draft", "old", "copy"];
 
 /**
@@ -49,6 +51,29 @@ function isSigned({ signals }: ScoredFile): boolean {
 
 function findSignedCopies(files: ScoredFile[]): ScoredFile[] {
   return files.filter(isSigned);
+}
+
+function getScoreWithoutRecency({ reasons }: ScoredFile): number {
+  return sumBy(reasons, ({ signal, points }) =>
+    signal === "recency" ? 0 : points,
+  );
+}
+
+/**
+ * "Revised" earns no points, and modified dates within an hour, as a sync
+ * leaves them, do not show that the unmarked file is the later one.
+ */
+function findRevisedCopies(
+  files: ScoredFile[],
+  best: ScoredFile,
+): ScoredFile[] {
+  if (hasMarker(best.member, REVISED_MARKERS)) return [];
+  return files.filter(
+    (scored) =>
+      compareDates(best.member, scored.member) <= NEWER_EDIT_MARGIN_MS &&
+      hasMarker(scored.member, REVISED_MARKERS) &&
+      getScoreWithoutRecency(scored) === getScoreWithoutRecency(best),
+  );
 }
 
 function isClean({ member }: ScoredFile): boolean {
@@ -95,6 +120,7 @@ const RULES: { reason: RetentionReason; findFiles: RetentionRule }[] = [
   { reason: "laterVersion", findFiles: findHigherVersions },
   { reason: "laterVersion", findFiles: findHigherDecimal },
   { reason: "laterVersion", findFiles: findLaterDates },
+  { reason: "laterVersion", findFiles: findRevisedCopies },
   { reason: "cleanCopy", findFiles: findCleanCopy },
   { reason: "newerEdit", findFiles: findNewerEdit },
 ];

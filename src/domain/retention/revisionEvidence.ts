@@ -3,30 +3,38 @@
 
 import {
   getDocumentKind,
+  isCollectedKind,
+  isCompanionKind,
   isRevisedKind,
+  isRevisedKindWord,
   type DocumentKind,
 } from "../names/documentKind";
 import type { ParsedFile } from "../names/parseFile";
-import type { DateSegment, Segment } from "../names/segment";
+import type { DateSegment, NameDate, Segment } from "../names/segment";
 
 /** Revisions are counted from 0 or 1. A longer number is an identifier. */
 const REVISION_NUMBER_PATTERN = /^r?\d{1,2}(?: \d+)*$/;
-const MIN_TITLE_WORD_COUNT = 7;
 
-function getWords({ segments }: ParsedFile): string[] {
-  return segments
-    .filter(({ kind }) => kind === "word" || kind === "reviewer")
-    .map(({ text }) => text);
+/** "Comments on draft 2" counts with its first word, "New document" without. */
+function isTitleWord(segment: Segment): boolean {
+  return segment.kind === "qualifier"
+    ? segment.marker === "comments"
+    : segment.kind === "word" || segment.kind === "reviewer";
+}
+
+export function getWords({ segments }: ParsedFile): string[] {
+  return segments.filter(isTitleWord).map(({ text }) => text);
 }
 
 /**
- * Photos, recordings and the files of a directory such as "Invoices" are a
- * series too.
+ * Photos, recordings, the files of a directory such as "Invoices", and the
+ * images of a document, which are its pages, are a series too.
  */
-function getFileKind(member: ParsedFile): DocumentKind {
-  if (member.name.format.isCapture || member.directory.isSeries)
-    return "series";
-  return getDocumentKind(getWords(member));
+export function getFileKind(member: ParsedFile): DocumentKind {
+  const { format } = member.name;
+  if (format.isCapture || member.directory.isSeries) return "series";
+  const kind = getDocumentKind(getWords(member));
+  return format.family === "image" && kind !== "unknown" ? "series" : kind;
 }
 
 /**
@@ -39,32 +47,43 @@ function isRevisionMarker(segment: Segment | undefined): boolean {
   );
 }
 
+function getLastWord({ segments }: ParsedFile): Segment | undefined {
+  return segments.findLast(({ kind }) => kind === "word");
+}
+
 /**
- * A "(1)" or "-1" after a title too long to be generic marks a second download.
+ * The "(n)" of an editable file, when it follows a title. "Policy (1) Leave"
+ * and "7 (1)" have none.
  */
-function isRepeatedDownload(member: ParsedFile, number: Segment): boolean {
-  return (
-    number.text === "1" &&
-    (number.kind === "counter" || number.separator === "-") &&
-    member.name.format.key === "pdf" &&
-    member.stem.split(" ").length >= MIN_TITLE_WORD_COUNT
-  );
+function isDownloadCounter(member: ParsedFile, number: Segment): boolean {
+  if (number.kind !== "counter" || !member.name.format.isEditable) return false;
+  const lastWord = getLastWord(member);
+  return lastWord ? lastWord.start < number.start : member.stem === "";
+}
+
+/** True for "Thesis 3" and "Thesis summary 0.9". */
+function isNumberOfRevisedKind(
+  member: ParsedFile,
+  number: Segment,
+  previous: Segment,
+): boolean {
+  // The version of "Manuscript 2 v1" counts the revisions, so the 2 does not.
+  if (member.signals.version) return false;
+  const isDotted = number.text.includes(" ");
+  if (isDotted) return getFileKind(member) !== "unknown";
+  // Without a subject in its name, "Proposal 2" is often a second proposal.
+  return isRevisedKind(previous) && !isCollectedKind(member.stem);
 }
 
 /** `number` is a trailing number or a counter of `member`. */
 export function isRevisionNumber(member: ParsedFile, number: Segment): boolean {
   const previous = member.segments[member.segments.indexOf(number) - 1];
   if (!previous || !REVISION_NUMBER_PATTERN.test(number.text)) return false;
-  const kind = getFileKind(member);
-  if (kind === "series") return false;
-  const isDotted = number.text.includes(" ");
-  return (
+  const hasEvidence =
     isRevisionMarker(previous) ||
-    isRevisedKind(previous) ||
-    (isDotted && kind !== "unknown") ||
-    (number.kind === "counter" && member.name.format.isEditable) ||
-    isRepeatedDownload(member, number)
-  );
+    isDownloadCounter(member, number) ||
+    isNumberOfRevisedKind(member, number, previous);
+  return hasEvidence && getFileKind(member) !== "series";
 }
 
 function hasStageMarker({ segments }: ParsedFile): boolean {
@@ -76,9 +95,24 @@ function hasStageMarker({ segments }: ParsedFile): boolean {
   );
 }
 
-/** "Grant proposal" is a proposal, but "Proposal workshop" is a workshop. */
-function endsWithRevisedKind({ segments }: ParsedFile): boolean {
-  return isRevisedKind(segments.findLast(({ kind }) => kind === "word"));
+/**
+ * "Grant proposal" is a proposal, but "Proposal defense" is an event. A year
+ * tells two proposals apart, but not two theses.
+ */
+function isDateOfRevisedKind(member: ParsedFile, date: NameDate): boolean {
+  const lastWord = getLastWord(member);
+  if (!lastWord || !isRevisedKind(lastWord)) return false;
+  return date.precision !== "year" || !isCollectedKind(lastWord.text);
+}
+
+/** True for "Thesis Okafor.docx", but not for slides or "Thesis report.docx". */
+function isTitledRevisedText(member: ParsedFile): boolean {
+  const words = getWords(member);
+  return (
+    member.name.format.family === "wordProcessing" &&
+    words.some(isRevisedKindWord) &&
+    !words.some(isCompanionKind)
+  );
 }
 
 /** The longer the period that a date names, the more evidence it needs. */
@@ -96,7 +130,8 @@ export function isRevisionDate(
   if (kind === "series") return false;
   return (
     kind === "profile" ||
-    (date.precision !== "year" && endsWithRevisedKind(member)) ||
-    (date.precision === "day" && hasStageMarker(member))
+    isDateOfRevisedKind(member, date) ||
+    (date.precision === "day" &&
+      (hasStageMarker(member) || isTitledRevisedText(member)))
   );
 }

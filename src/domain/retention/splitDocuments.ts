@@ -6,7 +6,11 @@ import {
   identifyFile,
   type DocumentIdentity,
 } from "./documentIdentity";
-import { mergeLeadingStages, restoreIdentifyingDates } from "./siblingEvidence";
+import {
+  mergeLeadingStages,
+  restoreIdentifyingDates,
+  restoreIdentifyingNumbers,
+} from "./siblingEvidence";
 
 export interface FamilyDocument {
   key: string;
@@ -36,6 +40,7 @@ export function splitDocuments(
   });
   mergeLeadingStages(files);
   restoreIdentifyingDates(files);
+  restoreIdentifyingNumbers(files);
   const documentsByKey = new Map<string, FamilyDocument>();
   for (const { member, identity } of files) {
     const key = getDocumentKey(identity);

@@ -9,6 +9,10 @@ describe("keeps two documents apart", () => {
     ["North/Offer v1.docx", "South/Offer v2.docx"],
     ["Offer v1.docx", "South/Offer v2.docx"],
     ["Archive 2023/Offer.docx", "Offer.docx"],
+    ["23 Archive/Offer.docx", "24 Archive/Offer.docx"],
+    ["Archive/Payslip.pdf", "Payslip.pdf"],
+    ["Archive/DSC_0007.jpg", "DSC_0007.jpg"],
+    ["Old/Untitled.docx", "Untitled.docx"],
   ])("by directory: %s and %s", (...paths) =>
     expectBothKept("differentDirectory", paths),
   );
@@ -30,9 +34,24 @@ describe("keeps two documents apart", () => {
     ["Thesis comments 1.docx", "Thesis comments 2.docx"],
     ["API v1 guide v3.pdf", "API v2 guide v1.pdf"],
     [
-      "Great Lakes Credit Union joint savings statement.pdf",
-      "Great Lakes Credit Union joint savings statement (1).pdf",
+      "Explanation of benefits for the Harbor family plan.pdf",
+      "Explanation of benefits for the Harbor family plan (1).pdf",
     ],
+    ["Invoices/2025/May/Harbor.docx", "Invoices/2025/May/Harbor (1).docx"],
+    [
+      "New Microsoft Word Document.docx",
+      "New Microsoft Word Document (2).docx",
+    ],
+    [
+      "Neues Microsoft Word-Dokument.docx",
+      "Neues Microsoft Word-Dokument (2).docx",
+    ],
+    ["Rule (1) parking.docx", "Rule (2) parking.docx"],
+    ["Manuscript 1 v3.docx", "Manuscript 2 v1.docx"],
+    ["Propuesta.docx", "Propuesta 3.docx"],
+    ["7.docx", "7 (1).docx"],
+    ["Ana CV-1.png", "Ana CV-2.png"],
+    ["Comments on thesis 1.docx", "Comments on thesis 2.docx"],
   ])("by number: %s and %s", (...paths) =>
     expectBothKept("differentNumber", paths),
   );
@@ -44,6 +63,8 @@ describe("keeps two documents apart", () => {
     ["Forecast March 2025 v1.xlsx", "Forecast April 2025 v2.xlsx"],
     ["Proposal 2024.docx", "Proposal 2025.docx"],
     ["Proposal workshop 2025-01-07.pptx", "Proposal workshop 2025-02-04.pptx"],
+    ["Thesis report 2025-01-07.docx", "Thesis report 2025-02-04.docx"],
+    ["Thesis Okafor 2025-01-07.pptx", "Thesis Okafor 2025-02-04.pptx"],
     ["Final demo 2024-05-01.pptx", "Final demo 2025-05-01.pptx"],
     ["2025-01-07 final.docx", "2025-02-04 final.docx"],
     ["Policy 101523 v1.pdf", "Policy 101524 v2.pdf"],
@@ -66,6 +87,7 @@ describe("keeps two documents apart", () => {
   test.each([
     ["Offer v2_JD.docx", "Offer v2_MK.docx"],
     ["Offer.docx", "Offer revised by Ana.docx"],
+    ["Oferta.docx", "Oferta (Copia conflictiva de Ana 2025-01-07).docx"],
     ["Offer.docx", "Offer (Ana's conflicted copy 2025-01-07).docx"],
   ])("by reviewer: %s and %s", (...paths) =>
     expectBothKept("reviewerCopy", paths),
@@ -77,6 +99,10 @@ describe("keeps two documents apart", () => {
     ["Ana to Ben.pdf", "Ben to Ana.pdf"],
     ["West wing roof plan.pdf", "West wing roof plan detail.pdf"],
     ["Survey.xlsx", "Survey clean.xlsx"],
+    ["Porch old.jpg", "Porch new.jpg"],
+    ["Examen.pdf", "Examen final.pdf"],
+    ["Integers.pdf", "Signed integers.pdf"],
+    ["Old lease.pdf", "Lease.pdf"],
     ["Comments.docx", "Final.docx"],
   ])("by name: %s and %s", (...paths) =>
     expectBothKept("differentName", paths),
@@ -106,10 +132,35 @@ describe("stages the earlier version of one document", () => {
       "Thesis summary 0.9.pdf",
     ],
     ["a counter on an editable file", "Offer (1).docx", "Offer (2).docx"],
+    ["a version joined to a kind", "proposalv1.docx", "proposalv2.docx"],
+    ["a version joined to final", "Offer finalv1.pdf", "Offer finalv2.pdf"],
+    ["a Chinese ordinal version", "报告第一版.docx", "报告第二版.docx"],
+    ["a Japanese ordinal version", "規程_第1版.pdf", "規程_第2版.pdf"],
+    ["a corrected file", "Essay.docx", "Essay corrected.docx"],
     [
-      "a second download of a long title",
-      "On the drift of sea ice in winter.pdf",
-      "On the drift of sea ice in winter (1).pdf",
+      "a day on a titled thesis",
+      "Thesis Okafor 2025-01-07.docx",
+      "Thesis Okafor 2025-02-04.docx",
+    ],
+    [
+      "a number on a proposal with a subject",
+      "Grant proposal 1.pdf",
+      "Grant proposal 2.pdf",
+    ],
+    ["a year on a thesis", "Thesis 2024.docx", "Thesis 2025.docx"],
+    ["a résumé in another word order", "CV Ana.pdf", "Ana CV.pdf"],
+    [
+      "a leading marker on an agreement",
+      "Garage lease.pdf",
+      "Signed garage lease.pdf",
+    ],
+    ["a leading revised", "Seating plan.docx", "Revised seating plan.docx"],
+    ["a final version of an exam", "Exam.docx", "Exam final version.docx"],
+    ["a sorted archive directory", "zz_old/Offer.docx", "Offer.docx"],
+    [
+      "an archived number of a series",
+      "Archive/Payslip 7.pdf",
+      "Payslip 7.pdf",
     ],
     [
       "a date with a revised kind",

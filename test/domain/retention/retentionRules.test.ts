@@ -64,6 +64,28 @@ describe("laterVersion", () => {
     ).toEqual(["staged", "keep", "laterVersion"]);
   });
 
+  test("retains a revised file that is older by only an hour", () => {
+    const specs = [
+      ...withEqualDates("Deck v2 revised.pptx"),
+      { path: "Deck v2.pptx", modifiedAt: 2 * HOUR_MS },
+    ];
+
+    expect(getOutcomes(specs)).toEqual(["laterVersion", "keep"]);
+  });
+
+  test("stages a revised file behind a higher version of the same date", () => {
+    expect(
+      getOutcomes(withEqualDates("Deck v1 revised.pptx", "Deck v2.pptx")),
+    ).toEqual(["staged", "keep"]);
+  });
+
+  test("stages a revised file that is a day older", () => {
+    expect(getOutcomes(["Deck revised.pptx", "Deck.pptx"])).toEqual([
+      "staged",
+      "keep",
+    ]);
+  });
+
   test("stages v2.9 behind v2.10", () => {
     expect(getOutcomes(["Deck v2.10.pptx", "Deck v2.9.pptx"])).toEqual([
       "keep",
@@ -149,6 +171,12 @@ describe("newerEdit", () => {
       "keep",
       "staged",
     ]);
+  });
+
+  test("retains the newest edit when a draft is newer still", () => {
+    expect(
+      getOutcomes(["Offer final.docx", "Offer.docx", "Offer draft.docx"]),
+    ).toEqual(["keep", "newerEdit", "staged"]);
   });
 
   test("does not count a redundant copy as an edit", () => {

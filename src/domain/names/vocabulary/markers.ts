@@ -16,7 +16,7 @@ export const MARKER_WORDS = {
     aprobado, aprobada, aprovado, aprovada,
     approuvé, approuvée, genehmigt, genehmigte, freigegeben,
     已批准, 已审批, 已核准, 批准版, 承認済み, 承認済, 承認版`,
-  final: `final, finalized, finalised,
+  final: `final, finalfinal, finalized, finalised,
     definitivo, definitiva,
     finale, définitif, définitive, endgültig, endgültige, Endfassung, Endversion,
     最终版, 最终稿, 最终, 终稿, 终版, 定稿, 最終版, 最終稿, 最終, 終稿, 確定版, 完成版, 決定稿`,
@@ -32,9 +32,9 @@ export const MARKER_WORDS = {
     viejo, vieja, antiguo, antigua, antigo, antiga, velho, velha, obsoleto,
     ancien, ancienne, vieux, alt, alte, veraltet,
     旧版, 舊版, 旧, 舊, 古い, 备份, バックアップ`,
-  revised: `revised, with revisions,
+  revised: `revised, with revisions, corrected,
     revisado, revisada, corregido, corregida, corrigido, corrigida,
-    révisée, überarbeitet,
+    révisée, überarbeitet, korrigiert,
     修订版, 修改版, 修改稿, 改訂版, 修正版`,
   updated: `updated, latest, new,
     actualizado, actualizada, atualizado, atualizada, nuevo, nueva, novo, nova,
@@ -72,6 +72,15 @@ export const NEGATIONS = `not, not yet, not fully, never, un, non, to be, yet to
 
 export const VERSION_WORDS = `v, ver, vers, version, versão, Fassung, 版本, バージョン`;
 
+/** The ordinal spellings of each version, v1 first. */
+export const ORDINAL_VERSIONS = [
+  `第一版, 第一稿, 第 1 版, 第 1 稿`,
+  `第二版, 第二稿, 二稿, 第 2 版, 第 2 稿`,
+  `第三版, 第三稿, 三稿, 第 3 版, 第 3 稿`,
+  `第四版, 第四稿, 四稿, 第 4 版, 第 4 稿`,
+  `第五版, 第五稿, 五稿, 第 5 版, 第 5 稿`,
+];
+
 /** Version words that may also take a letter, as in "rev B". */
 export const REVISION_WORDS = `rev, revision, revisão`;
 
@@ -82,7 +91,7 @@ export const AGENT_WORDS = `by, from, por, par, von`;
 export const NON_INITIALS = `in, on, of, to, do, up, go, me, my, it, is, or, no, ok, id, ii, iv, vi, ix, xi`;
 
 /** Directory names that mean the same as the "old" marker. */
-export const ARCHIVE_DIRECTORY_WORDS = `archive, archives, archived, backups, previous, prior, earlier, deprecated,
+export const ARCHIVE_DIRECTORY_WORDS = `archive, archives, archived, backups, previous, past, prior, earlier, deprecated,
   archivado, archivados, arquivado, arquivados, anteriores, antiguos, antiguas, antigos, antigas, viejos,
   anciens, anciennes, Archiv,
   归档, 存档, 历史版本, 旧版本, アーカイブ, 過去`;
@@ -90,9 +99,10 @@ export const ARCHIVE_DIRECTORY_WORDS = `archive, archives, archived, backups, pr
 /** Directory names that mean the same as the "draft" marker. */
 export const DRAFT_DIRECTORY_WORDS = `drafts, borradores, rascunhos, brouillons, Entwürfe`;
 
-/** Words that add nothing to a directory name such as "Old versions". */
-export const FILLER_DIRECTORY_WORDS = `versions, revisions, copies, files, versiones, versões, Versionen`;
+/** Words that add nothing to a directory name such as "Old versions" or "zz_old". */
+export const FILLER_DIRECTORY_WORDS = `versions, revisions, copies, files, versiones, versões, Versionen,
+  00, 99, z, zz, zzz`;
 
 /** Matches what a sync service appends to the losing side of a conflict. */
 export const CONFLICT_SUFFIX_PATTERN =
-  /\([^()]*(?:conflicted copy|case conflict|en conflicto|em conflito|en conflit|Konflikt stehende|冲突副本|競合コピー)[^()]*\)|[([]conflict(?:ed)?[\d\s-]*[)\]]|[._ -](?:sync-)?conflict-\d{8}-\d{6}(?:-\w+)?|-(?:DESKTOP|LAPTOP)-(?=[a-z]*\d)[a-z\d]{7,8}\b/i;
+  /\([^()]*(?:conflicted copy|case conflict|en conflicto|conflictiva|em conflito|en conflit|Konflikt stehende|冲突副本|競合コピー)[^()]*\)|[([]conflict(?:ed)?[\d\s-]*[)\]]|[._ -](?:sync-)?conflict-\d{8}-\d{6}(?:-\w+)?|-(?:DESKTOP|LAPTOP)-(?=[a-z]*\d)[a-z\d]{7,8}\b/i;
