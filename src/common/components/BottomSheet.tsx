@@ -36,7 +36,12 @@ export function BottomSheet({
       maxWidth={MAX_WIDTH}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="appBar" style={styles.title}>
+        <Text
+          role="heading"
+          variant="appBar"
+          maxFontSizeMultiplier={2}
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton

@@ -98,7 +98,7 @@ export function describeBatch(t: TFunction, batch: BatchSummary): string {
     .filter((status) => counts[status] > 0)
     .map((status) => t(`history.counts.${status}`, { count: counts[status] }))
     .map((text) => text.replaceAll(" ", "\u00a0"))
-    .join(" · ");
+    .join("\u00a0· ");
 }
 
 export function countBlocked({ records }: BatchReport): number {

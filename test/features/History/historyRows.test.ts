@@ -146,5 +146,5 @@ test("describeBatch counts a blocked file as still in Review", () => {
     createItem("c", "restored"),
   ]);
 
-  expect(describeBatch(t, batch)).toMatch(/^2\sin\sReview · 1\srestored$/);
+  expect(describeBatch(t, batch)).toMatch(/^2\sin\sReview\s· 1\srestored$/);
 });

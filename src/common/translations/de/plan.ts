@@ -75,9 +75,9 @@ export const plan: Translation<typeof english> = {
     noneMovedMessage: "Nichts wurde gelöscht oder überschrieben.",
     stopped: "Angehalten",
     stoppedMessage_one:
-      "{{movedCount, number}} nach Review verschoben, {{count, number}} steht noch aus.",
+      "{{movedCount, number}} in Review, {{count, number}} steht noch aus.",
     stoppedMessage_other:
-      "{{movedCount, number}} nach Review verschoben, {{count, number}} stehen noch aus.",
+      "{{movedCount, number}} in Review, {{count, number}} stehen noch aus.",
     failures_one: "{{count, number}} Datei wurde nicht verschoben",
     failures_other: "{{count, number}} Dateien wurden nicht verschoben",
     continue: "Fortsetzen",

@@ -3,7 +3,7 @@ import type { Translation } from "../types";
 
 export const reasons: Translation<typeof english> = {
   score: {
-    containsWord: "enthält „{{word}}“",
+    containsWord: "Vermerk „{{word}}“",
     highestVersion: "höchste Version {{version}}",
     highestNumber: "höchste Nummer {{version}}",
     newest: "neueste",

@@ -3,7 +3,7 @@ import type { Translation } from "../types";
 
 export const reasons: Translation<typeof english> = {
   score: {
-    containsWord: "contiene «{{word}}»",
+    containsWord: "indica «{{word}}»",
     highestVersion: "versión más alta {{version}}",
     highestNumber: "número más alto {{version}}",
     newest: "el más reciente",

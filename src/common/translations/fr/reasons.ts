@@ -3,7 +3,7 @@ import type { Translation } from "../types";
 
 export const reasons: Translation<typeof english> = {
   score: {
-    containsWord: "contient « {{word}} »",
+    containsWord: "mention « {{word}} »",
     highestVersion: "version la plus haute {{version}}",
     highestNumber: "numéro le plus haut {{version}}",
     newest: "le plus récent",

@@ -7,9 +7,7 @@ import { spacing } from "../../../common/theme/tokens";
 export function DirectoryLine({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>
-        <Icon name="folder-outline" size={16} color="secondary" />
-      </View>
+      <Icon name="folder-outline" size={16} color="secondary" />
       <Text variant="detail" color="secondary" style={styles.text}>
         {text}
       </Text>
@@ -18,7 +16,6 @@ export function DirectoryLine({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", gap: spacing.xs },
-  icon: { paddingTop: 1 },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   text: { flexShrink: 1 },
 });

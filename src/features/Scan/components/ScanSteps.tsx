@@ -31,21 +31,22 @@ export function ScanSteps({
           {index > currentIndex && (
             <Icon name="circle-outline" color="secondary" />
           )}
-          <Text
-            variant={index === currentIndex ? "bodyStrong" : "body"}
-            color={index > currentIndex ? "secondary" : "text"}
-            style={styles.label}
-          >
-            {t(`scan.steps.${phase}`)}
-          </Text>
-          {phase === "listing" && (
-            <Text variant="detail" color="secondary">
-              {formatCount(progress.totalFileCount)}
+          <View style={styles.texts}>
+            <Text
+              variant={index === currentIndex ? "bodyStrong" : "body"}
+              color={index > currentIndex ? "secondary" : "text"}
+            >
+              {t(`scan.steps.${phase}`)}
             </Text>
-          )}
-          {phase === "hashing" && index === currentIndex && (
-            <RemainingTime progress={progress} />
-          )}
+            {phase === "listing" && (
+              <Text variant="detail" color="secondary">
+                {formatCount(progress.totalFileCount)}
+              </Text>
+            )}
+            {phase === "hashing" && index === currentIndex && (
+              <RemainingTime progress={progress} />
+            )}
+          </View>
         </View>
       ))}
     </CardList>
@@ -63,5 +64,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   spinner: { width: 22 },
-  label: { flex: 1 },
+  texts: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
 });
