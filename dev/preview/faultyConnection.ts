@@ -1,9 +1,18 @@
 import type { SqliteConnection } from "../../src/infrastructure/database/sqliteConnection";
 
-type ConnectionFault = "stalled" | "failing";
+type ConnectionFault = "stalled" | "stalledOnFamilies" | "failing";
+
+const FAMILY_INSERT_PATTERN = /insert into\W+families\W/i;
+
+function isStalled(fault: ConnectionFault | null, sql: string): boolean {
+  return (
+    fault === "stalled" ||
+    (fault === "stalledOnFamilies" && FAMILY_INSERT_PATTERN.test(sql))
+  );
+}
 
 export interface FaultyConnection extends SqliteConnection {
-  /** Statements held by "stalled" continue with the new `fault`. */
+  /** Stalled statements continue with the new `fault`. */
   setFault(fault: ConnectionFault | null): void;
 }
 
@@ -16,7 +25,7 @@ export function addConnectionFaults(
   return {
     ...connection,
     async executeStatement(sql, parameters) {
-      while (currentFault === "stalled") {
+      while (isStalled(currentFault, sql)) {
         await new Promise<void>((resolve) => stalledStatements.push(resolve));
       }
       if (currentFault === "failing") throw new Error('fault is "failing"');

@@ -54,6 +54,9 @@ export const SERVICE_CONTROLS: ControlGroups = {
     "Database stalls": withState(({ connection }) =>
       connection.setFault("stalled"),
     ),
+    "Grouping stalls": withState(({ connection }) =>
+      connection.setFault("stalledOnFamilies"),
+    ),
     "Database fails": withState(({ connection }) =>
       connection.setFault("failing"),
     ),

@@ -14,6 +14,7 @@ test("each phase, and cancel @main", async ({ app }) => {
 });
 
 test("grouping", async ({ app }) => {
+  await app.runPreviewControl("Grouping stalls");
   await app.startScan("Shared drive");
   await app.waitForText(app.t("scan.titles.grouping"));
   await app.captureState("scan-grouping");

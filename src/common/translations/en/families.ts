@@ -81,9 +81,9 @@ export const families = {
   newFiles: {
     title: "New files since your changes",
     listMessage_one:
-      "{{count, number}} family that you edited has new or changed files.",
+      "{{count, number}} edited family has new or changed files.",
     listMessage_other:
-      "{{count, number}} families that you edited have new or changed files.",
+      "{{count, number}} edited families have new or changed files.",
     detailMessage:
       "Your earlier choices do not apply to the files marked new. Check what happens to them.",
     show: "Take a look",

@@ -44,7 +44,7 @@ export const projects = {
     continue: "Continue {{name}}",
     continueHint: "Pick up where you left off",
     replace: "Replace it with another folder",
-    replaceHint: "Forgets its scan and your choices. No file is touched.",
+    replaceHint: "Forgets your choices, touches no file",
     upgrade: "Get Sheaf Pro",
     upgradeHint: "Keep it and add as many as you like",
   },

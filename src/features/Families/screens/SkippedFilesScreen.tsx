@@ -43,7 +43,7 @@ export function SkippedFilesScreen({
           ) : (
             <ScrollContent isCentered>
               <StateMessage
-                artwork={<IconTile isHero icon="check" tone="success" />}
+                artwork={<IconTile isHero icon="check-bold" tone="success" />}
                 title={t("families.skipped.emptyTitle")}
                 message={t("families.skipped.emptyMessage")}
               />

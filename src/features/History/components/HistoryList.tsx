@@ -81,7 +81,9 @@ export function HistoryList({
     return (
       <ScrollContent isCentered>
         <StateMessage
-          artwork={<IconTile isHero icon="magnify" tone="neutral" />}
+          artwork={
+            <IconTile isHero icon="file-search-outline" tone="neutral" />
+          }
           title={t("history.noMatch.title")}
           message={t("history.noMatch.message", { query })}
         />
