@@ -38,7 +38,10 @@ export function Screen({
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
+    paddingBottom: isLandscape ? insets.bottom : 0,
   };
+  // A bottom footer takes the inset, so that its surface reaches the edge.
+  const footerInsets = { paddingBottom: isLandscape ? 0 : insets.bottom };
   return (
     <View
       style={styles.screen}
@@ -53,12 +56,7 @@ export function Screen({
               {children}
               <SnackbarHost />
             </View>
-            <View
-              style={[
-                { paddingBottom: insets.bottom },
-                hasFooter && footerStyle,
-              ]}
-            >
+            <View style={[footerInsets, hasFooter && footerStyle]}>
               {hasFooter && (
                 <View style={[columnStyle, styles.footer]}>{footer}</View>
               )}
