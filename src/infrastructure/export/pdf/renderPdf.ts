@@ -121,5 +121,7 @@ export async function renderPdf(
   }
 
   await flow.finishPages(typesetter.listFonts(), drawPageNumbers, checkpoint);
+  // Saving starts by embedding the fonts, which takes a time slice of its own.
+  await checkpoint.yieldThread();
   return document.save({ useObjectStreams: false });
 }
