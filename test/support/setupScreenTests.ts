@@ -18,3 +18,7 @@ jest.mock("expo-font", () => ({
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// Reanimated stops an unmounted animation one frame later, which must happen
+// before Jest tears the environment down.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 20)));

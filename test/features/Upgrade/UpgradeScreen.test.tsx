@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { STORE_TIMEOUT_MS } from "../../../src/application/billing/withStoreTimeout";
 import { getEntitlement } from "../../../src/application/entitlement/getEntitlement";
 import {
@@ -33,7 +33,22 @@ async function renderPurchase(outcome: StoreOutcome) {
   return ports;
 }
 
-afterEach(() => jest.useRealTimers());
+const originalSetTimeout = setTimeout;
+
+/**
+ * Makes the store's timeout fire at once. Jest's fake timers would also move the
+ * clock of the app's running animations, which can hang the next test.
+ */
+function shortenStoreTimeout() {
+  Object.assign(globalThis, {
+    setTimeout: (callback: () => void, delayMs?: number) =>
+      originalSetTimeout(callback, delayMs === STORE_TIMEOUT_MS ? 0 : delayMs),
+  });
+}
+
+afterEach(() => {
+  globalThis.setTimeout = originalSetTimeout;
+});
 
 test("offers no purchase until the store's price has loaded", async () => {
   const { billing } = await renderUpgrade("delay");
@@ -97,10 +112,9 @@ test("ends the spinner at the timeout", async () => {
   const { billing } = await renderUpgrade();
   await screen.findByText(BUY_LABEL);
   billing.setOutcome("delay");
-  jest.useFakeTimers();
-  await pressButton(BUY_LABEL);
+  shortenStoreTimeout();
 
-  await act(() => jest.advanceTimersByTimeAsync(STORE_TIMEOUT_MS));
+  await pressButton(BUY_LABEL);
 
   expect(await screen.findByText(/taking too long/)).toBeOnTheScreen();
   expect(await findButton(BUY_LABEL)).toBeEnabled();
